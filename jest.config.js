@@ -1,0 +1,22 @@
+const {createNodeProject, createPlatformProject} = require('./tests/support/jestProjects');
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', {
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(relay|tests|services/native)/'],
+    }),
+    createNodeProject('relay', {testMatch: ['<rootDir>/relay/**/*.test.ts', '<rootDir>/tests/relay/**/*.test.ts']}),
+    createPlatformProject('components', 'ios', {
+      testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/native/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/'],
+    }),
+    ...['ios', 'android'].map(platform =>
+      createPlatformProject(platform, platform, {
+        testMatch: ['<rootDir>/tests/**/*.test.tsx'],
+        testPathIgnorePatterns: ['<rootDir>/tests/recordings/'],
+      }),
+    ),
+  ],
+};

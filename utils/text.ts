@@ -1,0 +1,36 @@
+/** `1 alert` or `3 alerts`. `noun` must take a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins the parts that are present. */
+export function joinParts(parts: readonly (string | null | undefined | false)[], separator = ' · '): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+const SPOKEN_UNITS: Record<string, [singular: string, plural: string]> = {
+  '°': ['degree', 'degrees'],
+  '%': ['percent', 'percent'],
+  'µg/m³': ['microgram per cubic meter', 'micrograms per cubic meter'],
+  'km/h': ['kilometer per hour', 'kilometers per hour'],
+  mph: ['mile per hour', 'miles per hour'],
+  inHg: ['inch of mercury', 'inches of mercury'],
+  hPa: ['hectopascal', 'hectopascals'],
+  min: ['minute', 'minutes'],
+  mi: ['mile', 'miles'],
+  km: ['kilometer', 'kilometers'],
+  mm: ['millimeter', 'millimeters'],
+  cm: ['centimeter', 'centimeters'],
+  in: ['inch', 'inches'],
+  h: ['hour', 'hours'],
+};
+const QUANTITY_PATTERN = new RegExp(`(\\d+(?:\\.\\d+)?) ?(${Object.keys(SPOKEN_UNITS).join('|')})(?![A-Za-z])`, 'g');
+
+/** Rewrites the app's own display text for a screen reader: `16 mph · 59%` gives `16 miles per hour, 59 percent`. */
+export function spellOutUnits(text: string): string {
+  return text
+    .replace(QUANTITY_PATTERN, (_match, amount: string, unit: string) => {
+      return `${amount} ${SPOKEN_UNITS[unit]?.[amount === '1' ? 0 : 1] ?? unit}`;
+    })
+    .replaceAll(' · ', ', ');
+}

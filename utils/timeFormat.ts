@@ -1,0 +1,61 @@
+import {formatInTimeZone} from 'date-fns-tz';
+
+import {DAY_MS, getLocalDate, HOUR_MS, type Instant, MINUTE_MS, toEpochMs} from 'utils/time';
+
+/** The location's time zone and the phone's 12- or 24-hour setting. */
+export interface TimeFormat {
+  timeZone: string;
+  is24Hour: boolean;
+}
+
+/** Beyond this distance from now, a weekday name no longer identifies one date. */
+const WEEKDAY_RANGE_MS = 5 * DAY_MS;
+
+/** `2:15 PM` or `14:15`. */
+export function formatClockTime(instant: Instant, {timeZone, is24Hour}: TimeFormat): string {
+  return formatInTimeZone(toEpochMs(instant), timeZone, is24Hour ? 'HH:mm' : 'h:mm a');
+}
+
+/** `2 PM` or `14:00`. */
+export function formatHour(instant: Instant, {timeZone, is24Hour}: TimeFormat): string {
+  return formatInTimeZone(toEpochMs(instant), timeZone, is24Hour ? 'HH:00' : 'h a');
+}
+
+/** `2:15 PM` on the date of `now`, else `2:15 PM Wednesday` or `2:15 PM Jan 3`. */
+export function formatTimeWithDay(instant: Instant, now: number, format: TimeFormat): string {
+  const time = toEpochMs(instant);
+  const clockTime = formatClockTime(time, format);
+  if (getLocalDate(time, format.timeZone) === getLocalDate(now, format.timeZone)) {
+    return clockTime;
+  }
+  const dayPattern = Math.abs(time - now) < WEEKDAY_RANGE_MS ? 'EEEE' : 'MMM d';
+  return `${clockTime} ${formatInTimeZone(time, format.timeZone, dayPattern)}`;
+}
+
+/** Formats `localDate` (`yyyy-MM-dd`) with a date-fns `pattern`. */
+export function formatLocalDate(localDate: string, pattern: string): string {
+  return formatInTimeZone(Date.parse(`${localDate}T12:00:00Z`), 'UTC', pattern);
+}
+
+/** `34 min`, `2 h` or `14 h 12 min`. */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.round(durationMs / MINUTE_MS);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) {
+    return `${minutes} min`;
+  }
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** `just now`, `12 min ago`, `3 h ago` or `2 days ago`. */
+export function formatAge(instant: Instant, now: number): string {
+  const ageMs = now - toEpochMs(instant);
+  if (ageMs < MINUTE_MS) {
+    return 'just now';
+  }
+  if (ageMs < HOUR_MS) {
+    return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
+  }
+  return ageMs < 2 * DAY_MS ? `${Math.floor(ageMs / HOUR_MS)} h ago` : `${Math.floor(ageMs / DAY_MS)} days ago`;
+}
