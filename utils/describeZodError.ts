@@ -1,0 +1,6 @@
+import type {ZodError} from 'zod';
+
+/** Returns the code and path of the first issue, such as `invalid_type at properties.periods`, and no input value. */
+export function describeZodError({issues: [issue], name}: ZodError): string {
+  return issue ? `${issue.code} at ${issue.path.join('.') || 'root'}` : name;
+}
