@@ -26,6 +26,10 @@ export function getErrorStatus(error: unknown): number | null {
   return isAxiosError(error) ? (error.response?.status ?? null) : null;
 }
 
+export function isNotFoundError(error: unknown): boolean {
+  return getErrorStatus(error) === 404;
+}
+
 /** Returns a description that is safe to log. It omits `error.message`, which can contain a URL with a position. */
 export function describeError(error: unknown): string {
   if (isAxiosError(error)) {

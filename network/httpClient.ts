@@ -25,9 +25,17 @@ function isRateLimitError(error: AxiosError): boolean {
   return hasStatus(error, RATE_LIMIT_STATUSES);
 }
 
-/** A timeout is not transient: two more attempts would keep the user waiting for 30 s. */
+/**
+ * React Native on Android reports an expired timeout as a network error, so the duration of the attempt counts too.
+ * axios-retry takes `lastRequestTime` from `Date.now()`, not from the app's clock.
+ */
+function isTimeoutError({code, config}: AxiosError): boolean {
+  const startTime = config?.['axios-retry']?.lastRequestTime;
+  return code === AxiosError.ETIMEDOUT || (startTime !== undefined && Date.now() - startTime >= TIMEOUT_MS);
+}
+
 function isTransientError(error: AxiosError): boolean {
-  return hasStatus(error, TRANSIENT_STATUSES) || (isNetworkError(error) && error.code !== AxiosError.ETIMEDOUT);
+  return hasStatus(error, TRANSIENT_STATUSES) || (isNetworkError(error) && !isTimeoutError(error));
 }
 
 function preventSecondRateLimitRetry(_retryCount: number, error: AxiosError, config: AxiosRequestConfig): void {
