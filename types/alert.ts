@@ -14,7 +14,7 @@ export type AlertSeverity = z.infer<typeof alertSeveritySchema>;
 export const damageThreatSchema = z.enum(['considerable', 'destructive', 'catastrophic']);
 export type DamageThreat = z.infer<typeof damageThreatSchema>;
 
-/** A GeoJSON polygon: the outer ring, then its holes. Each position is `[lon, lat]`. */
+/** A GeoJSON polygon: the outer ring, then its holes. Each ring is closed and each position is `[lon, lat]`. */
 const polygonSchema = z.array(z.array(z.tuple([z.number(), z.number()])));
 export type AlertPolygon = z.infer<typeof polygonSchema>;
 
@@ -25,6 +25,8 @@ export const alertSchema = z.object({
   severity: alertSeveritySchema,
   category: alertCategorySchema,
   headline: z.string(),
+  /** The forecaster's own title for the text, such as `FLASH FLOOD EMERGENCY FOR BOERNE`. */
+  summary: z.string().nullable(),
   description: z.string(),
   instruction: z.string().nullable(),
   areaDesc: z.string(),
@@ -38,7 +40,7 @@ export const alertSchema = z.object({
   references: z.array(z.string()),
   /** `eventKey` is `office.phenomenon.significance.number`, which is stable across updates. */
   vtec: z.object({action: z.string(), eventKey: z.string()}).nullable(),
-  /** The addressed zone codes by type. A county code that ends in `000` stands for the whole state. */
+  /** The addressed zone codes by type. A county code that ends in `000` is a whole state, and `USC000` the nation. */
   zones: z.object({forecast: z.array(z.string()), county: z.array(z.string()), fire: z.array(z.string())}),
   /** Empty when the alert covers whole zones. */
   polygons: z.array(polygonSchema),

@@ -25,6 +25,7 @@ export function createAlert(overrides = {}) {
     severity: 'Moderate',
     category: 'advisory',
     headline: 'Wind Advisory issued May 19 by NWS Denver CO',
+    summary: null,
     description: '* WHAT...West winds 25 to 35 mph.',
     instruction: null,
     areaDesc: 'Denver, CO',

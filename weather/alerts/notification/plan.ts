@@ -1,0 +1,64 @@
+import type {ZoneCodes} from 'types/location';
+import {type AlertIndex, type AlertNotification, findCandidates} from 'weather/alerts/notification/alertIndex';
+import {
+  addZoneKeys,
+  isAlreadyNotified,
+  isRepetition,
+  limitRecords,
+  mergeRecord,
+  type NotificationRecord,
+  removeExpiredRecords,
+} from 'weather/alerts/notification/records';
+
+interface NotificationInput {
+  alertIndex: AlertIndex;
+  monitoredZones: readonly ZoneCodes[];
+  records: readonly NotificationRecord[];
+  now: number;
+}
+
+export interface NotificationPlan {
+  /** Warnings first. */
+  notifications: AlertNotification[];
+  /** Replaces the device's records. */
+  records: NotificationRecord[];
+  /** False when `records` equals the input and needs no write. */
+  hasRecordChanges: boolean;
+}
+
+function isNotificationDue({alert, record}: AlertNotification, records: NotificationRecord[]): boolean {
+  // Only the event key identifies a VTEC event or a warning: a new warning can reference the watch that it replaces.
+  const references = alert.vtec || alert.category === 'warning' ? [] : alert.references;
+  return !isAlreadyNotified(records, record, references);
+}
+
+/** The service splits one event into messages for different zones. Together they give one notification. */
+function mergeByEvent(notifications: AlertNotification[]): AlertNotification[] {
+  const mergedNotifications: AlertNotification[] = [];
+  for (const {alert, record} of notifications) {
+    const sameEvent = mergedNotifications.find(previous => isRepetition(record, previous.record));
+    if (sameEvent) {
+      sameEvent.record = addZoneKeys(sameEvent.record, record.zoneKeys);
+    } else {
+      mergedNotifications.push({alert, record});
+    }
+  }
+  return mergedNotifications;
+}
+
+/**
+ * Decides what one device is notified of. Devices with equal `monitoredZones` and `records` can share one call, and
+ * the cost depends only on the alerts for those zones.
+ */
+export function planNotifications({alertIndex, monitoredZones, records, now}: NotificationInput): NotificationPlan {
+  const candidates = findCandidates(alertIndex, monitoredZones);
+  const activeRecords = candidates.map(({record}) => record);
+  const unexpiredRecords = removeExpiredRecords(records, now);
+  const nextRecords = limitRecords(activeRecords.reduce(mergeRecord, unexpiredRecords), activeRecords);
+  return {
+    notifications: mergeByEvent(candidates.filter(candidate => isNotificationDue(candidate, unexpiredRecords))),
+    records: nextRecords,
+    hasRecordChanges:
+      nextRecords.length !== records.length || nextRecords.some((record, index) => record !== records[index]),
+  };
+}

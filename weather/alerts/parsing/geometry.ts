@@ -1,0 +1,31 @@
+import {z} from 'zod';
+
+import type {AlertPolygon} from 'types/alert';
+import {coordinatesSchema} from 'types/location';
+
+type Ring = AlertPolygon[number];
+
+/** Turf throws on a ring whose last position differs from its first. */
+function closeRing(ring: Ring): Ring {
+  const [first] = ring;
+  return !first || first.every((value, index) => value === ring.at(-1)?.[index]) ? ring : [...ring, first];
+}
+
+const positionSchema = z
+  .tuple([coordinatesSchema.shape.lon, coordinatesSchema.shape.lat], z.number())
+  .transform(([lon, lat]): Ring[number] => [lon, lat]);
+
+const ringSchema = z
+  .array(positionSchema)
+  .transform(closeRing)
+  .refine(ring => ring.length >= 4);
+
+const polygonSchema = z.array(ringSchema).min(1);
+
+/** Parses a Polygon or MultiPolygon. Any other value gives no polygons, so that the alert covers its whole zones. */
+export const geometrySchema: z.ZodType<AlertPolygon[]> = z
+  .union([
+    z.object({coordinates: polygonSchema}).transform(({coordinates}) => [coordinates]),
+    z.object({coordinates: z.array(polygonSchema)}).transform(({coordinates}) => coordinates),
+  ])
+  .catch([]);

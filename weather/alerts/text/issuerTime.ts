@@ -1,0 +1,57 @@
+import type {Alert} from 'types/alert';
+import {formatClockTime, formatTimeWithDay} from 'utils/timeFormat';
+
+const UTC_OFFSET = '+00:00';
+
+const OFFSETS_BY_ABBREVIATION = new Map([
+  ['ChST', '+10:00'],
+  ['AST', '-04:00'],
+  ['EDT', '-04:00'],
+  ['EST', '-05:00'],
+  ['CDT', '-05:00'],
+  ['CST', '-06:00'],
+  ['MDT', '-06:00'],
+  ['MST', '-07:00'],
+  ['PDT', '-07:00'],
+  ['PST', '-08:00'],
+  ['AKDT', '-08:00'],
+  ['AKST', '-09:00'],
+  ['HDT', '-09:00'],
+  ['HST', '-10:00'],
+  ['SST', '-11:00'],
+]);
+
+interface NamedOffset {
+  name: string;
+  /** `±hh:mm`. */
+  offset: string;
+}
+
+function getHeadlineOffsets(headline: string): NamedOffset[] {
+  return headline.split(/\W+/).flatMap(name => {
+    const offset = OFFSETS_BY_ABBREVIATION.get(name);
+    return offset ? [{name, offset}] : [];
+  });
+}
+
+/** An offset alone does not identify an abbreviation (-05:00 is both EST and CDT), so the headline supplies it. */
+function getNamedOffset(timestamp: string, headline: string): NamedOffset {
+  const offset = /[+-](?!00:00)\d\d:\d\d$/.exec(timestamp)?.[0];
+  const headlineOffsets = getHeadlineOffsets(headline);
+  if (!offset) {
+    return headlineOffsets.at(-1) ?? {name: 'UTC', offset: UTC_OFFSET};
+  }
+  const numericName = `UTC${offset.replace(/^([+-])0/, '$1').replace(':00', '')}`;
+  return headlineOffsets.find(candidate => candidate.offset === offset) ?? {name: numericName, offset};
+}
+
+/**
+ * Formats `timestamp`, which belongs to `alert`, in the issuer's local time: `2:15 PM CDT`, `7:00 AM CST Sunday`, or
+ * `2:15 PM UTC-5` when the headline has no abbreviation for its offset.
+ */
+export function formatIssuerTime(timestamp: string, alert: Alert, now: number, is24Hour: boolean): string {
+  const {name, offset} = getNamedOffset(timestamp, alert.headline);
+  const format = {timeZone: offset, is24Hour};
+  const clockTime = formatClockTime(timestamp, format);
+  return formatTimeWithDay(timestamp, now, format).replace(clockTime, `${clockTime} ${name}`);
+}
