@@ -60,7 +60,7 @@ const ENDPOINTS = [
     fetchModel: (client, signal) => fetchStations(client, DENVER_GRID, DENVER_COORDINATES, signal),
     url: 'https://api.weather.gov/gridpoints/BOU/63,62/stations',
     body: {features: [createStationFeature('KDEN', DENVER_COORDINATES)]},
-    modelSchema: z.array(z.object({id: z.string().min(1), name: z.string().min(1), distanceKm: z.number()})),
+    modelSchema: sourceSchemas.stations,
   },
   {
     name: 'observation',

@@ -3,19 +3,20 @@ import {z} from 'zod';
 
 import {basePeriodSchema, convertBasePeriod, parsePeriods} from 'network/nws/period';
 import {getGridpointPath, requestNws} from 'network/nws/request';
-import type {ForecastPeriod} from 'types/forecast';
+import {type ForecastPeriod, forecastPeriodSchema} from 'types/forecast';
 import type {GridCell} from 'types/location';
 import {timestampSchema} from 'types/timestamp';
 
 const periodSchema = basePeriodSchema
   .extend({number: z.int(), name: z.string(), endTime: timestampSchema, detailedForecast: z.string()})
-  .transform((period, context): ForecastPeriod => ({
-    ...convertBasePeriod(period, context),
+  .transform(period => ({
+    ...convertBasePeriod(period),
     number: period.number,
     name: period.name,
     endTime: period.endTime,
     detailedText: period.detailedForecast,
-  }));
+  }))
+  .pipe(forecastPeriodSchema);
 
 /** Returns the 12-hour periods, ended ones included. `units` applies to `detailedText`; `tempF` is always in °F. */
 export async function fetchForecast(

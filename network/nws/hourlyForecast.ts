@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {basePeriodSchema, convertBasePeriod, parsePeriods} from 'network/nws/period';
 import {convertValue, createOptionalQuantitySchema} from 'network/nws/quantity';
 import {getGridpointPath, requestNws} from 'network/nws/request';
-import type {HourlyPoint} from 'types/forecast';
+import {type HourlyPoint, hourlyPointSchema} from 'types/forecast';
 import type {GridCell} from 'types/location';
 
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
@@ -31,12 +31,13 @@ const periodSchema = basePeriodSchema
     windSpeed: z.union([z.string().transform(parseWindSpeedMph), createOptionalQuantitySchema('mph')]),
     windDirection: z.string().transform(parseWindDirectionDeg).catch(null),
   })
-  .transform((period, context): HourlyPoint => ({
-    ...convertBasePeriod(period, context),
+  .transform(period => ({
+    ...convertBasePeriod(period),
     humidityPct: period.relativeHumidity,
     windMph: period.windSpeed,
     windDirDeg: period.windDirection,
-  }));
+  }))
+  .pipe(hourlyPointSchema);
 
 /** Returns one point per hour, ended hours included. */
 export async function fetchHourlyForecast(

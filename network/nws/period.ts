@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {iconSchema} from 'network/nws/icon';
 import {convertValue, createOptionalQuantitySchema, createQuantitySchema} from 'network/nws/quantity';
-import type {ForecastPeriod, HourlyPoint} from 'types/forecast';
+import type {HourlyPoint} from 'types/forecast';
 import {timestampSchema} from 'types/timestamp';
 import {parseElements} from 'utils/parseElements';
 
@@ -19,24 +19,27 @@ export const basePeriodSchema = z.object({
   shortForecast: z.string(),
   icon: iconSchema,
 });
+type BasePeriod = z.infer<typeof basePeriodSchema>;
 
-type BasePeriod = Pick<ForecastPeriod, keyof ForecastPeriod & keyof HourlyPoint>;
+interface BasePeriodValues extends Pick<
+  HourlyPoint,
+  'startTime' | 'isDaytime' | 'precipPct' | 'shortText' | 'condition'
+> {
+  /** Null for a null value or an unknown unit. The model's schema then rejects the period. */
+  tempF: number | null;
+}
 
-/** Converts the shared fields inside a zod transform. A period without a temperature in a known unit is invalid. */
-export function convertBasePeriod(period: z.infer<typeof basePeriodSchema>, context: z.RefinementCtx): BasePeriod {
-  const {temperature, temperatureUnit} = period;
-  const tempF =
-    typeof temperature === 'number'
-      ? convertValue(temperature, `deg${temperatureUnit}`, 'fahrenheit')
-      : temperature.tempF;
-  if (tempF === null) {
-    context.addIssue({code: 'custom', path: ['temperature'], message: 'temperature is null or has an unknown unit'});
-    return z.NEVER;
-  }
+function getTempF({temperature, temperatureUnit}: BasePeriod): number | null {
+  return typeof temperature === 'number'
+    ? convertValue(temperature, `deg${temperatureUnit}`, 'fahrenheit')
+    : temperature.tempF;
+}
+
+export function convertBasePeriod(period: BasePeriod): BasePeriodValues {
   return {
     startTime: period.startTime,
     isDaytime: period.isDaytime,
-    tempF,
+    tempF: getTempF(period),
     precipPct: period.probabilityOfPrecipitation,
     shortText: period.shortForecast,
     condition: period.icon,

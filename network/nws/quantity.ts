@@ -1,8 +1,9 @@
 import {z} from 'zod';
 
+import {convertCToF, convertKmhToMph, convertTemperature} from 'weather/units';
+
 type Converter = (value: number) => number;
 
-const KM_PER_MILE = 1.609344;
 const KMH_PER_METER_PER_SECOND = 3.6;
 /** Keeps 0.01 in (0.254 mm) exact and removes the floating-point error of a conversion. */
 const DECIMAL_COUNT = 3;
@@ -13,19 +14,19 @@ const keepValue: Converter = value => value;
 const CONVERTERS = {
   celsius: new Map<string, Converter>([
     ['degC', keepValue],
-    ['degF', value => (value - 32) / 1.8],
+    ['degF', value => convertTemperature(value, 'C')],
   ]),
   fahrenheit: new Map<string, Converter>([
     ['degF', keepValue],
-    ['degC', value => value * 1.8 + 32],
+    ['degC', convertCToF],
   ]),
   kmh: new Map<string, Converter>([
     ['km_h-1', keepValue],
     ['m_s-1', value => value * KMH_PER_METER_PER_SECOND],
   ]),
   mph: new Map<string, Converter>([
-    ['km_h-1', value => value / KM_PER_MILE],
-    ['m_s-1', value => (value * KMH_PER_METER_PER_SECOND) / KM_PER_MILE],
+    ['km_h-1', convertKmhToMph],
+    ['m_s-1', value => convertKmhToMph(value * KMH_PER_METER_PER_SECOND)],
   ]),
   kilometer: new Map<string, Converter>([['m', value => value / 1000]]),
   millimeter: new Map([['mm', keepValue]]),

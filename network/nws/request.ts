@@ -2,7 +2,7 @@ import type {AxiosInstance} from 'axios';
 
 import type {GridCell} from 'types/location';
 
-export const NWS_BASE_URL = 'https://api.weather.gov';
+const NWS_BASE_URL = 'https://api.weather.gov';
 
 interface NwsRequestOptions {
   /** The service rejects an unknown parameter and expects several values as one comma-separated string. */
