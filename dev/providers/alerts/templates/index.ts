@@ -1,0 +1,2 @@
+export * from 'dev/providers/alerts/templates/countyTemplates';
+export * from 'dev/providers/alerts/templates/zoneTemplates';
