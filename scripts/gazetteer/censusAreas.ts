@@ -1,0 +1,31 @@
+import type {NamedPoint} from 'scripts/gazetteer/placeCatalog';
+import {readCoordinates, type SourceRow} from 'scripts/gazetteer/sourceFiles';
+import type {Coordinates} from 'types/location';
+
+export interface CensusArea {
+  /** A point inside the boundary. It can lie far from the center of town: San Francisco's is 54 km offshore. */
+  coordinates: Coordinates;
+  /** The side of a square of the same area. */
+  extentKm: number;
+}
+
+export type NamedCensusArea = CensusArea & NamedPoint;
+export type Subdivision = NamedCensusArea & {countyCode: string};
+
+/** Every Gazetteer file ends in land and water area in m², the same in square miles, latitude and longitude. */
+export function parseArea(row: SourceRow): CensusArea {
+  const areaM2 = Number(row.at(-6)) + Number(row.at(-5));
+  return {coordinates: readCoordinates(row, row.length - 2), extentKm: Math.sqrt(areaM2) / 1000};
+}
+
+/** `name` is the legal name, such as `Denver city`. */
+export function parsePlace(row: SourceRow): NamedCensusArea & {isIncorporated: boolean} {
+  const [stateCode = '', , , name = '', , functionalStatus] = row;
+  return {...parseArea(row), name, stateCode, isIncorporated: functionalStatus !== 'S'};
+}
+
+/** `name` is the legal name, such as `Natick town`. */
+export function parseSubdivision(row: SourceRow): Subdivision {
+  const [stateCode = '', geoId = '', , name = ''] = row;
+  return {...parseArea(row), name, stateCode, countyCode: geoId.slice(2, 5)};
+}
