@@ -12,7 +12,7 @@ function isConfirmed({censusStatus, hasZipCode}: PlaceRecord): boolean {
 }
 
 /**
- * GeoNames lists about 240 hamlets only because it copied their population from a town of the same name and state.
+ * GeoNames lists about 250 hamlets only because it copied their population from a town of the same name and state.
  * Someone who chose one by mistake would get the warnings of a place hundreds of kilometers away.
  */
 export function hasCopiedPopulation(catalog: PlaceCatalog, place: PlaceRecord): boolean {
