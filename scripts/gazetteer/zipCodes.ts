@@ -4,7 +4,7 @@ import type {PostalCode} from 'scripts/gazetteer/postalCodes';
 import type {Coordinates} from 'types/location';
 import {getDistanceKm} from 'utils/coordinates';
 
-export interface ZipCodeRecord {
+interface ZipCodeRecord {
   zipCode: string;
   coordinates: Coordinates;
   city: PlaceRecord;
