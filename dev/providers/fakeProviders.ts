@@ -10,7 +10,7 @@ import {createNetworkError, createTimeoutError, settleResponse, waitForLatency} 
 
 const MAX_LOGGED_REQUEST_COUNT = 1000;
 
-export interface LoggedRequest {
+interface LoggedRequest {
   /** Null when no route matches the request. */
   endpoint: Endpoint | null;
   /** Absolute, with the query string. */

@@ -4,21 +4,29 @@ import {floorToStep} from 'dev/providers/math';
 import {DAY_MS, HOUR_MS} from 'utils/time';
 
 const formatCache = new Map<string, string>();
+const offsetCache = new Map<string, Map<number, string>>();
+
+function getOrCreate<Key, Value>(cache: Map<Key, Value>, key: Key, createValue: () => Value): Value {
+  const value = cache.get(key) ?? createValue();
+  cache.set(key, value);
+  return value;
+}
 
 /** `formatInTimeZone` with a cache, because each call goes through `Intl`. */
 export function formatLocalTime(time: number, timeZone: string, pattern: string): string {
-  const key = `${time} ${timeZone} ${pattern}`;
-  const text = formatCache.get(key) ?? formatInTimeZone(time, timeZone, pattern);
-  formatCache.set(key, text);
-  return text;
+  return getOrCreate(formatCache, `${time} ${timeZone} ${pattern}`, () => formatInTimeZone(time, timeZone, pattern));
 }
 
 /** Returns an offset such as `-05:00`. It is looked up once per UTC date, unless it changes on that date. */
 function getUtcOffset(time: number, timeZone: string): string {
-  const dayStart = floorToStep(time, DAY_MS);
-  const offset = formatLocalTime(dayStart, timeZone, 'xxx');
-  const isConstant = offset === formatLocalTime(dayStart + DAY_MS, timeZone, 'xxx');
-  return isConstant ? offset : formatLocalTime(floorToStep(time, HOUR_MS), timeZone, 'xxx');
+  const offsetsByDay = getOrCreate(offsetCache, timeZone, () => new Map<number, string>());
+  const getOffsetOfDay = (dayNumber: number): string =>
+    getOrCreate(offsetsByDay, dayNumber, () => formatInTimeZone(dayNumber * DAY_MS, timeZone, 'xxx'));
+  const dayNumber = Math.floor(time / DAY_MS);
+  const offset = getOffsetOfDay(dayNumber);
+  return offset === getOffsetOfDay(dayNumber + 1)
+    ? offset
+    : formatLocalTime(floorToStep(time, HOUR_MS), timeZone, 'xxx');
 }
 
 /** Shifts `time` so that its UTC fields are the wall clock of `timeZone`. Every US offset is a whole hour. */

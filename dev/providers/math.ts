@@ -8,7 +8,8 @@ export function getMean(values: number[]): number {
 
 /** Returns the first of the non-empty `items` that has the highest score. */
 export function findMaxBy<T>(items: T[], getScore: (item: T) => number): T {
-  return items.reduce((best, item) => (getScore(item) > getScore(best) ? item : best));
+  const scores = items.map(getScore);
+  return getCyclicItem(items, scores.indexOf(Math.max(...scores)));
 }
 
 /** The remainder in `[0, divisor)`, also for a negative `value`. */
@@ -31,7 +32,8 @@ export function interpolateValue(from: number, to: number, fraction: number): nu
 }
 
 export function roundToStep(value: number, step: number): number {
-  return Number((Math.round(value / step) * step).toFixed(4));
+  // A product such as 3 * 0.1 would serialize as 0.30000000000000004.
+  return step < 1 ? Math.round(value / step) / Math.round(1 / step) : Math.round(value / step) * step;
 }
 
 export function floorToStep(value: number, step: number): number {

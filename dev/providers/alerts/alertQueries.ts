@@ -14,16 +14,13 @@ import {getCountyOffice} from 'dev/providers/geography/offices';
 import {type FakeRequest, type FakeResponse, getListParameter, HttpError} from 'dev/providers/http';
 import {formatUtcTimestamp} from 'dev/providers/localTime';
 import {createGeoJsonResponse, parsePoint} from 'dev/providers/nws/wireFormat';
-import {getAlertIssuances, type Simulation} from 'dev/providers/simulation';
+import {type AlertIssuance, getAlertIssuances, type Simulation} from 'dev/providers/simulation';
 
 const ZONE_CODE_PATTERN = /^[A-Z]{2}[CZ]\d{3}$/;
 
-/** Returns every message for `county`, ended ones too. */
-function getMessages(simulation: Simulation, county: County): AlertMessage[] {
-  return getAlertIssuances(simulation, getCountyOffice(county)).map(issuance => {
-    const area = getAlertArea(issuance.template, county);
-    return {id: createAlertId(issuance, area), issuance, area};
-  });
+function createMessage(issuance: AlertIssuance, county: County): AlertMessage {
+  const area = getAlertArea(issuance.template, county);
+  return {id: createAlertId(issuance, area), issuance, area};
 }
 
 function isSelectedByFilters({event, severity, urgency, certainty}: AlertTemplate, query: URLSearchParams): boolean {
@@ -31,11 +28,15 @@ function isSelectedByFilters({event, severity, urgency, certainty}: AlertTemplat
   return Object.entries(fields).every(([name, value]) => getListParameter(query, name)?.includes(value) ?? true);
 }
 
-function createActiveAlertsResponse(messages: AlertMessage[], {query, now}: FakeRequest): FakeResponse {
+function getActiveMessages(simulation: Simulation, county: County, {query, now}: FakeRequest): AlertMessage[] {
+  return getAlertIssuances(simulation, getCountyOffice(county))
+    .filter(issuance => now < getAlertTimes(issuance).end && isSelectedByFilters(issuance.template, query))
+    .map(issuance => createMessage(issuance, county));
+}
+
+function createActiveAlertsResponse(messages: AlertMessage[], {now}: FakeRequest): FakeResponse {
   const uniqueMessages = [...new Map(messages.map(message => [message.id, message])).values()];
-  const features = uniqueMessages
-    .filter(({issuance}) => now < getAlertTimes(issuance).end && isSelectedByFilters(issuance.template, query))
-    .map(createAlertFeature);
+  const features = uniqueMessages.map(createAlertFeature);
   return createGeoJsonResponse({type: 'FeatureCollection', features, updated: formatUtcTimestamp(now)});
 }
 
@@ -47,7 +48,7 @@ export function servePointAlerts(request: FakeRequest, simulation: Simulation): 
     throw new HttpError(400, 'Parameter "point" is invalid: out of bounds', 'InvalidParameter');
   }
   simulation.knownCounties.add(county);
-  const messages = getMessages(simulation, county)
+  const messages = getActiveMessages(simulation, county, request)
     .filter(({issuance}) => issuance.template.zoneType !== 'fire')
     .filter(({area}) => !area.geometry || booleanPointInPolygon([point.lon, point.lat], area.geometry));
   return createActiveAlertsResponse(messages, request);
@@ -70,7 +71,9 @@ export function serveZoneAlerts(request: FakeRequest, simulation: Simulation): F
       forecast: codes.has(county.code) || codes.has(county.forecastZone),
       fire: codes.has(county.fireZone),
     };
-    return getMessages(simulation, county).filter(({issuance}) => isSelected[issuance.template.zoneType]);
+    return getActiveMessages(simulation, county, request).filter(
+      ({issuance}) => isSelected[issuance.template.zoneType],
+    );
   });
   return createActiveAlertsResponse(messages, request);
 }
@@ -79,14 +82,17 @@ export function serveAreaAlerts(request: FakeRequest, simulation: Simulation): F
   const states = getListParameter(request.query, 'area');
   const messages = [...simulation.knownCounties]
     .filter(({state}) => states?.includes(state) ?? true)
-    .flatMap(county => getMessages(simulation, county));
+    .flatMap(county => getActiveMessages(simulation, county, request));
   return createActiveAlertsResponse(messages, request);
 }
 
+/** Serves ended alerts too. */
 export function serveAlertById({pathParams: [id = '']}: FakeRequest, simulation: Simulation): FakeResponse {
   const fips = getFipsOfAlertId(id);
   const county = COUNTIES.find(candidate => candidate.fips === fips);
-  const message = county && getMessages(simulation, county).find(candidate => candidate.id === id);
+  const messages =
+    county && getAlertIssuances(simulation, getCountyOffice(county)).map(issuance => createMessage(issuance, county));
+  const message = messages?.find(candidate => candidate.id === id);
   if (!message) {
     throw new HttpError(404, `No alert has the id ${id}`);
   }

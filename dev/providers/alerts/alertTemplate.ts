@@ -12,7 +12,7 @@ export interface AlertTextContext {
   end: string;
 }
 
-/** An alert without a place or a time. A test can vary one: `{...windAdvisory, instruction: null}`. */
+/** An alert without an area or a time. A test can vary one: `{...windAdvisory, instruction: null}`. */
 export interface AlertTemplate {
   event: string;
   severity: 'Extreme' | 'Severe' | 'Moderate' | 'Minor' | 'Unknown';

@@ -12,8 +12,8 @@ import {
   isNearBounds,
   toCoordinates,
 } from 'dev/providers/geography/geometry';
-import {findMaxBy} from 'dev/providers/math';
 import type {Coordinates} from 'types/location';
+import {STATES_BY_FIPS_CODE} from 'weather/alerts/parsing/stateFipsCodes';
 
 /** A county is also one forecast zone and one fire zone. Its coordinates are those of `town`. */
 export interface County extends Coordinates {
@@ -36,10 +36,6 @@ export interface County extends Coordinates {
 
 type CountyFeature = Feature<Polygon | MultiPolygon, {name: string}>;
 
-const STATES_BY_FIPS = `01AL 02AK 04AZ 05AR 06CA 08CO 09CT 10DE 11DC 12FL 13GA 15HI 16ID 17IL 18IN 19IA 20KS 21KY 22LA
-  23ME 24MD 25MA 26MI 27MN 28MS 29MO 30MT 31NE 32NV 33NH 34NJ 35NM 36NY 37NC 38ND 39OH 40OK 41OR 42PA 44RI 45SC 46SD
-  47TN 48TX 49UT 50VT 51VA 53WA 54WV 55WI 56WY 60AS 66GU 69MP 72PR 78VI`;
-
 /** Any other county's zones have the county's number. */
 const ZONE_OVERRIDES: Record<string, Pick<County, 'forecastZone' | 'fireZone'>> = {
   AZC013: {forecastZone: 'AZZ543', fireZone: 'AZZ133'},
@@ -52,7 +48,7 @@ const SHORE_TOLERANCE_DEG = 0.1;
 
 function createCounty({id, properties: {name}, geometry}: CountyFeature): County {
   const fips = String(id);
-  const state = new RegExp(`${fips.slice(0, 2)}([A-Z]{2})`).exec(STATES_BY_FIPS)?.[1] ?? '';
+  const state = STATES_BY_FIPS_CODE[fips.slice(0, 2)] ?? '';
   const code = `${state}C${fips.slice(2)}`;
   const zone = `${state}Z${fips.slice(2)}`;
   const positions = geometry.type === 'Polygon' ? geometry.coordinates.flat() : geometry.coordinates.flat(2);
@@ -81,6 +77,7 @@ function createCounty({id, properties: {name}, geometry}: CountyFeature): County
   };
 }
 
+/** The outlines are the US Census Bureau's. */
 function loadCounties(): County[] {
   const topology = countyAtlas as unknown as Parameters<typeof feature>[0];
   const {features} = feature(topology, 'counties') as unknown as FeatureCollection;
@@ -89,13 +86,16 @@ function loadCounties(): County[] {
 
 export const COUNTIES = loadCounties();
 
+function findShoreCounty(candidates: County[], point: Coordinates): County | undefined {
+  const nearVertices = candidates
+    .flatMap(county => county.vertices.map(vertex => ({...vertex, county})))
+    .filter(vertex => getSquaredDistanceDeg(vertex, point) < SHORE_TOLERANCE_DEG ** 2);
+  return nearVertices.length > 0 ? findNearest(nearVertices, point).county : undefined;
+}
+
 /** Returns undefined outside the United States. */
 export function findCounty(point: Coordinates): County | undefined {
   const candidates = COUNTIES.filter(({bounds}) => isNearBounds(point, bounds, SHORE_TOLERANCE_DEG));
-  const isNearVertex = (vertex: Coordinates): boolean =>
-    getSquaredDistanceDeg(vertex, point) < SHORE_TOLERANCE_DEG ** 2;
-  return (
-    candidates.find(({geometry}) => booleanPointInPolygon([point.lon, point.lat], geometry)) ??
-    candidates.find(({vertices}) => vertices.some(isNearVertex))
-  );
+  const county = candidates.find(({geometry}) => booleanPointInPolygon([point.lon, point.lat], geometry));
+  return county ?? findShoreCounty(candidates, point);
 }

@@ -1,4 +1,5 @@
 import {getAlertTimes} from 'dev/providers/alerts/alertTimes';
+import {getSquaredDistanceDeg} from 'dev/providers/geography/geometry';
 import {getOffice, type Office} from 'dev/providers/geography/offices';
 import {NWS} from 'dev/providers/hosts';
 import {createJsonResponse, type FakeRequest, type FakeResponse} from 'dev/providers/http';
@@ -57,7 +58,8 @@ function describeAviation(hours: ModelHour[], {city}: Office): string {
 /** The first row is the forecast itself, and each further row is one degree cooler. */
 function createTemperatureTable(periods: Period[], {city, counties}: Office): string {
   const otherTowns = counties
-    .filter(({state, town}) => state === city.state && town !== city.name)
+    .filter(({code}) => code !== city.countyCode)
+    .sort((a, b) => getSquaredDistanceDeg(a, city) - getSquaredDistanceDeg(b, city))
     .map(({town}) => town);
   const formatCells = (values: number[]): string => values.map(value => String(value).padStart(4)).join('');
   const chances = formatCells(periods.map(({precipPct}) => roundToStep(precipPct, 10)));
@@ -68,7 +70,7 @@ function createTemperatureTable(periods: Period[], {city, counties}: Office): st
 
 function listHeadlines(simulation: Simulation, office: Office, issuanceTime: number): string[] {
   const headlines = getAlertIssuances(simulation, office)
-    .filter(({template}) => template.vtec && !template.polygon)
+    .filter(({template}) => template.vtec !== null && !template.polygon)
     .map(issuance => ({event: issuance.template.event, end: getAlertTimes(issuance).end}))
     .filter(({end}) => end > issuanceTime)
     .map(({event, end}) => `${event} until ${formatLocalTime(end, office.city.timeZone, 'h a zzz EEEE')}.`);

@@ -34,11 +34,11 @@ export function formatWindSpeed(hours: ModelHour[], {convertSpeed, speedUnit}: U
   return maxSpeed - minSpeed < 4 ? `${maxSpeed} ${speedUnit}` : `${minSpeed} to ${maxSpeed} ${speedUnit}`;
 }
 
-function describeTiming(hours: ModelHour[], affectedHours: ModelHour[]): string | false {
+function describeTiming(hours: ModelHour[], affectedHours: ModelHour[]): string | null {
   const firstHour = getCyclicItem(affectedHours, 0);
   const lastHour = getCyclicItem(affectedHours, -1);
-  const start = firstHour !== hours[0] && formatHour(firstHour.localHour);
-  const end = lastHour !== hours.at(-1) && formatHour(lastHour.localHour + 1);
+  const start = firstHour === hours[0] ? null : formatHour(firstHour.localHour);
+  const end = lastHour === hours.at(-1) ? null : formatHour(lastHour.localHour + 1);
   if (start && end) {
     return `between ${start} and ${end}`;
   }

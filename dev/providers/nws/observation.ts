@@ -1,4 +1,4 @@
-import {getCountyOffice} from 'dev/providers/geography/offices';
+import {getOffice} from 'dev/providers/geography/offices';
 import {type FakeRequest, type FakeResponse, HttpError} from 'dev/providers/http';
 import {formatUtcTimestamp} from 'dev/providers/localTime';
 import {floorToStep} from 'dev/providers/math';
@@ -69,7 +69,7 @@ export function serveObservation({pathParams: [stationId], now}: FakeRequest, si
     throw new HttpError(404, `No station has the id ${String(stationId)}`);
   }
   const overrides = simulation.observationOverrides;
-  const model = getWeatherModel(simulation, getCountyOffice(station.county));
+  const model = getWeatherModel(simulation, getOffice(station.officeId));
   const hour = getModelHour(model, now);
   return createGeoJsonResponse(
     createPointFeature(station, {
