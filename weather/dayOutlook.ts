@@ -42,7 +42,7 @@ function getMostProbableClause(shortText: string): string {
 function joinTexts(dayText: string, nightText: string): string {
   const dayClauses = dayText.split(CLAUSE_SEPARATOR);
   const nightClause = getMostProbableClause(nightText);
-  if (dayClauses.at(-1) === nightClause) {
+  if (dayClauses.at(-1) === nightClause || dayClauses.at(-1) === `${nightClause} Likely`) {
     return dayText;
   }
   const omittableKinds = [null, parsePrecipitationKind(nightClause)];

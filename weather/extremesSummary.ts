@@ -1,11 +1,11 @@
 import type {HourlyPoint} from 'types/forecast';
-import {toEpochMs} from 'utils/time';
+import {HOUR_MS, toEpochMs} from 'utils/time';
 import {getFeelsLikeF} from 'weather/feelsLike';
 import {formatTemperature, formatWindSpeed, joinMeasurement} from 'weather/format';
 import {getGustMph} from 'weather/hourly';
-import type {SummaryContext} from 'weather/precipitationSummary';
+import type {SummaryContext} from 'weather/summaryContext';
 import {describeHour} from 'weather/timePhrases';
-import {isInWindow} from 'weather/timeWindow';
+import {getStartOfHour, isInWindow} from 'weather/timeWindow';
 
 interface Extreme {
   hour: HourlyPoint;
@@ -23,8 +23,9 @@ function findExtreme(
   selectValue: (...values: number[]) => number,
   getValue: (hour: HourlyPoint) => number,
 ): Extreme | undefined {
+  const searchWindow = {startMs: getStartOfHour(reference.now) + HOUR_MS, endMs: horizonMs};
   const candidates = hours
-    .filter(hour => isInWindow(toEpochMs(hour.startTime), {startMs: reference.now, endMs: horizonMs}))
+    .filter(hour => isInWindow(toEpochMs(hour.startTime), searchWindow))
     .map(hour => ({hour, value: getValue(hour)}));
   const extremeValue = selectValue(...candidates.map(({value}) => value));
   return candidates.find(({value}) => value === extremeValue);

@@ -9,8 +9,10 @@ export interface PrecipitationEvent {
   window: TimeWindow;
   /** False when the forecast has no probability for the hour after `window`, so the event may continue. */
   isEndKnown: boolean;
+  /** The probability that every hour reaches, pauses excepted. */
+  minPct: number;
   meanPct: number;
-  /** In order of first occurrence. Empty when no hour names a kind. */
+  /** In order of first occurrence. Empty when the kind is unknown. */
   kinds: PrecipitationKind[];
 }
 
@@ -21,10 +23,17 @@ interface HourGroup {
 
 /** A pause up to this long does not end an event. */
 const MAX_PAUSE_MS = 2 * HOUR_MS;
+/** Precipitation that the forecast does not name is rain from this temperature upward. */
+const MIN_RAIN_TEMP_F = 45;
 
 /** An hour that names precipitation but has no probability counts as a chance. */
 function getEffectivePct(hour: HourlyPoint): number {
   return hour.precipPct ?? (getPrecipitationKind(hour) ? CHANCE_PCT : 0);
+}
+
+function listKinds(hours: HourlyPoint[]): PrecipitationKind[] {
+  const kinds = [...new Set(hours.flatMap(hour => getPrecipitationKind(hour) ?? []))];
+  return kinds.length === 0 && hours.every(hour => hour.tempF >= MIN_RAIN_TEMP_F) ? ['rain'] : kinds;
 }
 
 function groupAdjacentHours(hours: HourlyPoint[]): HourGroup[] {
@@ -50,7 +59,8 @@ export function findEvents(hourly: HourlyPoint[], minPct: number, searchWindow: 
   return groupAdjacentHours(matchingHours).map(({window, hours}) => ({
     window,
     isEndKnown: typeof getCurrentHour(hourly, window.endMs)?.precipPct === 'number',
+    minPct,
     meanPct: hours.reduce((total, hour) => total + getEffectivePct(hour), 0) / hours.length,
-    kinds: [...new Set(hours.flatMap(hour => getPrecipitationKind(hour) ?? []))],
+    kinds: listKinds(hours),
   }));
 }

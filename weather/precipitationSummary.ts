@@ -1,25 +1,14 @@
-import type {GridForecast, HourlyPoint} from 'types/forecast';
-import type {Units} from 'types/settings';
 import {joinParts} from 'utils/text';
 import {HOUR_MS} from 'utils/time';
 import {describeAmount} from 'weather/format';
 import {CHANCE_PCT, LIKELY_PCT, SLIGHT_CHANCE_PCT} from 'weather/precipitation';
 import {getMainAmount} from 'weather/precipitationAmounts';
 import {findEvents, type PrecipitationEvent} from 'weather/precipitationEvents';
-import {describeEnd, describeWindow, type TimeReference} from 'weather/timePhrases';
+import type {SummaryContext} from 'weather/summaryContext';
+import {describeEnd, describeWindow, isThroughTomorrow} from 'weather/timePhrases';
 import {getDurationMs, type TimeWindow} from 'weather/timeWindow';
 
-export interface SummaryContext {
-  /** The unended hours up to the end of tomorrow. */
-  hours: HourlyPoint[];
-  /** The summary covers what starts before this time. */
-  horizonMs: number;
-  grid: GridForecast | null | undefined;
-  units: Units;
-  reference: TimeReference;
-}
-
-/** From this probability upward, precipitation is stated without a qualifier. */
+/** From this mean probability upward, a likely event is stated without a qualifier. */
 const DEFINITE_PCT = 80;
 /** A shorter chance before or after a likely event is not mentioned. */
 const MIN_SECONDARY_DURATION_MS = 3 * HOUR_MS;
@@ -32,28 +21,41 @@ function describeKinds({kinds}: PrecipitationEvent): string {
   return joinParts([components.slice(0, -1).join(', '), components.at(-1) ?? 'precipitation'], ' and ');
 }
 
+/** Returns null for a definite event. */
+function getQualifier({minPct, meanPct}: PrecipitationEvent): string | null {
+  if (minPct >= LIKELY_PCT) {
+    return meanPct >= DEFINITE_PCT ? null : 'likely';
+  }
+  return minPct >= CHANCE_PCT ? 'a chance' : 'a slight chance';
+}
+
+/** `snow`, `snow likely` or `a chance of snow`. */
 function describeSubject(event: PrecipitationEvent): string {
   const kinds = describeKinds(event);
-  if (event.meanPct >= DEFINITE_PCT) {
-    return kinds;
+  const qualifier = getQualifier(event);
+  return qualifier === 'likely' ? `${kinds} likely` : joinParts([qualifier, kinds], ' of ');
+}
+
+/** Omits the words that `previous` has already supplied: `again`, `likely` or `a chance`. */
+function describeNextSubject(event: PrecipitationEvent, previous: PrecipitationEvent): string {
+  if (describeKinds(event) !== describeKinds(previous)) {
+    return describeSubject(event);
   }
-  if (event.meanPct >= LIKELY_PCT) {
-    return `${kinds} likely`;
-  }
-  return `${event.meanPct >= CHANCE_PCT ? 'a chance' : 'a slight chance'} of ${kinds}`;
+  const qualifier = getQualifier(event);
+  return qualifier === getQualifier(previous) ? 'again' : (qualifier ?? describeSubject(event));
 }
 
 /** The start is omitted when `event` is under way at `impliedStartMs`. */
 function describeTiming(event: PrecipitationEvent, impliedStartMs: number, {reference}: SummaryContext): string {
   const {window, isEndKnown} = event;
   return window.startMs <= impliedStartMs
-    ? describeEnd(window.endMs, isEndKnown, reference)
+    ? describeEnd(window, isEndKnown, reference)
     : describeWindow(window, isEndKnown, reference);
 }
 
 function describeEventAmount(event: PrecipitationEvent, {grid, units, reference}: SummaryContext): string | null {
-  const isEndStated = event.isEndKnown || event.window.startMs <= reference.now;
-  const amount = isEndStated && event.meanPct >= LIKELY_PCT ? getMainAmount(grid, event.window) : null;
+  const isEndStated = event.isEndKnown || isThroughTomorrow(event.window, reference);
+  const amount = isEndStated && event.minPct >= LIKELY_PCT ? getMainAmount(grid, event.window) : null;
   if (!amount || amount.depthMm < MIN_MENTIONED_DEPTH_MM[amount.kind]) {
     return null;
   }
@@ -61,12 +63,9 @@ function describeEventAmount(event: PrecipitationEvent, {grid, units, reference}
 }
 
 function describeEvent(event: PrecipitationEvent, context: SummaryContext, previous?: PrecipitationEvent): string {
-  const isRepeat = previous !== undefined && describeSubject(previous) === describeSubject(event);
+  const subject = previous ? describeNextSubject(event, previous) : describeSubject(event);
   const timing = describeTiming(event, previous?.window.endMs ?? context.reference.now, context);
-  return joinParts(
-    [`${isRepeat ? 'again' : describeSubject(event)} ${timing}`, describeEventAmount(event, context)],
-    ', ',
-  );
+  return joinParts([`${subject} ${timing}`, describeEventAmount(event, context)], ', ');
 }
 
 function describeEventPair(first: PrecipitationEvent, second: PrecipitationEvent, context: SummaryContext): string {
@@ -75,8 +74,8 @@ function describeEventPair(first: PrecipitationEvent, second: PrecipitationEvent
 
 function describeIntermittentEvents(events: PrecipitationEvent[], context: SummaryContext): string {
   const mergedEvent = events.reduce((earlier, later) => ({
+    ...later,
     window: {startMs: earlier.window.startMs, endMs: later.window.endMs},
-    isEndKnown: later.isEndKnown,
     meanPct: Math.min(earlier.meanPct, later.meanPct),
     kinds: [...earlier.kinds, ...later.kinds],
   }));

@@ -5,7 +5,8 @@ import type {TimeFormat} from 'utils/timeFormat';
 import {describeExtremes} from 'weather/extremesSummary';
 import {getCurrentHour, getUnendedHours} from 'weather/hourly';
 import {getPrecipitationKind} from 'weather/precipitation';
-import {describePrecipitation, type SummaryContext} from 'weather/precipitationSummary';
+import {describePrecipitation} from 'weather/precipitationSummary';
+import type {SummaryContext} from 'weather/summaryContext';
 import {createTimeReference} from 'weather/timePhrases';
 import {getStartOfHour} from 'weather/timeWindow';
 
