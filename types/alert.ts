@@ -35,6 +35,8 @@ export const alertSchema = z.object({
   onset: timestampSchema.nullable(),
   ends: timestampSchema.nullable(),
   expires: timestampSchema,
+  /** A civil authority's time zone, such as `CDT`. The weather service states its own in the headline. */
+  timeZoneAbbreviation: z.string().nullable(),
   messageType: z.string(),
   /** The ids of the messages that this one replaces. */
   references: z.array(z.string()),

@@ -34,6 +34,7 @@ export function createAlert(overrides = {}) {
     onset: '2026-05-19T12:00:00-06:00',
     ends: '2026-05-19T20:00:00-06:00',
     expires: '2026-05-19T20:00:00-06:00',
+    timeZoneAbbreviation: null,
     messageType: 'Alert',
     references: [],
     vtec: null,

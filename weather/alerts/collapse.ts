@@ -14,52 +14,47 @@ interface CollapsedAlert {
 
 interface Message {
   alert: Alert;
-  zoneKeys: string[];
-  eventKey: string;
   sentAt: number;
-}
-
-/** What the messages for one zone say about each other. */
-interface ZoneHistory {
-  referencedIds: Set<string>;
-  latestByEventKey: Map<string, Message>;
+  zoneKeys: string[];
+  supersededZoneKeys: Set<string>;
 }
 
 function createMessage(alert: Alert, zoneKeys: string[]): Message {
   return {
     alert,
-    zoneKeys: zoneKeys.length > 0 ? zoneKeys : [UNKNOWN_ZONE_KEY],
-    eventKey: getEventKey(alert),
     sentAt: toEpochMs(alert.sent),
+    zoneKeys: zoneKeys.length > 0 ? zoneKeys : [UNKNOWN_ZONE_KEY],
+    supersededZoneKeys: new Set(),
   };
 }
 
-function buildZoneHistories(messages: Message[]): Map<string, ZoneHistory> {
-  const histories = new Map<string, ZoneHistory>();
-  for (const message of messages) {
+function markReferencedMessages(messagesById: Map<string, Message>): void {
+  for (const {alert, zoneKeys} of messagesById.values()) {
+    for (const referencedMessage of alert.references.flatMap(id => messagesById.get(id) ?? [])) {
+      zoneKeys.forEach(zoneKey => referencedMessage.supersededZoneKeys.add(zoneKey));
+    }
+  }
+}
+
+function isSupersededBy({alert, sentAt}: Message, latest: Message): boolean {
+  return (
+    sentAt < latest.sentAt && (alert.vtec !== null || hasTimeOverlap(getTimeRange(alert), getTimeRange(latest.alert)))
+  );
+}
+
+/** `messages` share one event key. Some VTEC updates and all reissues of other products have no `references`. */
+function markEarlierMessages(messages: Message[]): void {
+  const latestByZoneKey = new Map<string, Message>();
+  for (const message of messages.sort((first, second) => second.sentAt - first.sentAt)) {
     for (const zoneKey of message.zoneKeys) {
-      const history: ZoneHistory = histories.get(zoneKey) ?? {referencedIds: new Set(), latestByEventKey: new Map()};
-      histories.set(zoneKey, history);
-      message.alert.references.forEach(id => history.referencedIds.add(id));
-      const latest = history.latestByEventKey.get(message.eventKey);
-      if (!latest || message.sentAt > latest.sentAt) {
-        history.latestByEventKey.set(message.eventKey, message);
+      const latest = latestByZoneKey.get(zoneKey);
+      if (!latest) {
+        latestByZoneKey.set(zoneKey, message);
+      } else if (isSupersededBy(message, latest)) {
+        message.supersededZoneKeys.add(zoneKey);
       }
     }
   }
-  return histories;
-}
-
-function isSuperseded({alert, eventKey, sentAt}: Message, history: ZoneHistory | undefined): boolean {
-  if (history?.referencedIds.has(alert.id)) {
-    return true;
-  }
-  // Some VTEC updates and all reissues of other products have no `references`.
-  const latest = history?.latestByEventKey.get(eventKey);
-  if (!latest || latest.sentAt === sentAt) {
-    return false;
-  }
-  return alert.vtec !== null || hasTimeOverlap(getTimeRange(alert), getTimeRange(latest.alert));
 }
 
 /**
@@ -71,14 +66,14 @@ export function collapseAlerts(
   alerts: readonly Alert[],
   getZoneKeys: (alert: Alert) => string[] = getAlertZoneKeys,
 ): CollapsedAlert[] {
-  const alertsById = new Map(alerts.map(alert => [alert.id, alert]));
-  const messages = [...alertsById.values()].map(alert => createMessage(alert, getZoneKeys(alert)));
-  const histories = buildZoneHistories(messages);
+  const messagesById = new Map(alerts.map(alert => [alert.id, createMessage(alert, getZoneKeys(alert))]));
+  const messages = [...messagesById.values()];
+  markReferencedMessages(messagesById);
+  Map.groupBy(messages, ({alert}) => getEventKey(alert)).forEach(markEarlierMessages);
   return messages
-    .filter(({alert}) => !isCancellation(alert))
-    .map(message => ({
-      alert: message.alert,
-      zoneKeys: message.zoneKeys.filter(zoneKey => !isSuperseded(message, histories.get(zoneKey))),
+    .map(({alert, zoneKeys, supersededZoneKeys}) => ({
+      alert,
+      zoneKeys: zoneKeys.filter(zoneKey => !supersededZoneKeys.has(zoneKey)),
     }))
-    .filter(({zoneKeys}) => zoneKeys.length > 0);
+    .filter(({alert, zoneKeys}) => zoneKeys.length > 0 && !isCancellation(alert));
 }

@@ -6,7 +6,7 @@ import {collapseAlerts} from 'weather/alerts/collapse';
 import {getAlertZoneKeys, isAddressedTo, isInsideWarnedPolygon} from 'weather/alerts/coverage';
 import {getEventKey} from 'weather/alerts/eventKey';
 import {compareAlerts} from 'weather/alerts/ordering';
-import {hasAlertEnded, isAlertActive} from 'weather/alerts/validity';
+import {hasAlertEnded, isAlertActive, isCancellation} from 'weather/alerts/validity';
 
 /**
  * The service caches each response for 30 s and a request can be retried, so of two responses fetched within this
@@ -62,18 +62,13 @@ function getPolygonRelation(alert: Alert, coordinates: Coordinates | null): Evid
   return isInsideWarnedPolygon(alert, coordinates) ? 'inside' : 'outside';
 }
 
-/** Merges both responses and returns the evidence for each message that is neither cancelled nor superseded. */
 function collectEvidence({pointAlerts, zoneAlerts, coordinates, zones}: LocationAlertsInput): Evidence[] {
-  const pointIds = new Set(pointAlerts?.data.map(({id}) => id));
-  const zoneIds = new Set(zoneAlerts?.data.map(({id}) => id));
-  // The location counts as one zone, in which a message for other zones cancels and supersedes nothing.
-  const collapsedAlerts = collapseAlerts([...(pointAlerts?.data ?? []), ...(zoneAlerts?.data ?? [])], alert =>
-    getZoneRelation(alert, zones) === 'other' ? getAlertZoneKeys(alert) : [LOCATION_ZONE_KEY],
-  );
-  return collapsedAlerts.map(({alert}) => ({
+  const pointAlertsById = new Map(pointAlerts?.data.map(alert => [alert.id, alert]));
+  const zoneAlertsById = new Map(zoneAlerts?.data.map(alert => [alert.id, alert]));
+  return [...new Map([...pointAlertsById, ...zoneAlertsById]).values()].map(alert => ({
     alert,
-    isInPointResponse: pointIds.has(alert.id),
-    isInZoneResponse: zoneIds.has(alert.id),
+    isInPointResponse: pointAlertsById.has(alert.id),
+    isInZoneResponse: zoneAlertsById.has(alert.id),
     zoneRelation: getZoneRelation(alert, zones),
     polygonRelation: getPolygonRelation(alert, coordinates),
   }));
@@ -93,7 +88,7 @@ function isRelevant({isInPointResponse, zoneRelation, polygonRelation}: Evidence
  */
 function isWithdrawn(evidence: Evidence, {pointAlerts, zoneAlerts}: LocationAlertsInput): boolean {
   const {alert, isInPointResponse, isInZoneResponse, zoneRelation, polygonRelation} = evidence;
-  if (!pointAlerts || !zoneAlerts || !alert.vtec || zoneRelation !== 'addressed') {
+  if (!pointAlerts || !zoneAlerts || !alert.vtec || isCancellation(alert) || zoneRelation !== 'addressed') {
     return false;
   }
   if (Math.abs(zoneAlerts.fetchedAt - pointAlerts.fetchedAt) < RESPONSE_SKEW_MS) {
@@ -107,10 +102,20 @@ function isWithdrawn(evidence: Evidence, {pointAlerts, zoneAlerts}: LocationAler
   return isExpectedAtPoint && !isInPointResponse;
 }
 
+/** The location counts as one zone, in which a message for other zones cancels and supersedes nothing. */
+function removeSuperseded(evidenceList: Evidence[], zones: ZoneCodes | null): Evidence[] {
+  const collapsedAlerts = collapseAlerts(
+    evidenceList.map(({alert}) => alert),
+    alert => (getZoneRelation(alert, zones) === 'other' ? getAlertZoneKeys(alert) : [LOCATION_ZONE_KEY]),
+  );
+  const currentIds = new Set(collapsedAlerts.map(({alert}) => alert.id));
+  return evidenceList.filter(({alert}) => currentIds.has(alert.id));
+}
+
 function getListName(evidence: Evidence, input: LocationAlertsInput): keyof LocationAlerts | null {
   const {alert, isInPointResponse, isInZoneResponse, polygonRelation} = evidence;
   const {pointAlerts, zoneAlerts, now} = input;
-  if (!isRelevant(evidence) || isWithdrawn(evidence, input) || hasAlertEnded(alert, now)) {
+  if (!isRelevant(evidence) || hasAlertEnded(alert, now)) {
     return null;
   }
   const listedAt = Math.max(
@@ -126,8 +131,12 @@ function getListName(evidence: Evidence, input: LocationAlertsInput): keyof Loca
 
 /** Either response can be missing or older than the other. An alert is shown unless the evidence excludes it. */
 export function selectLocationAlerts(input: LocationAlertsInput): LocationAlerts {
+  const evidenceList = removeSuperseded(
+    collectEvidence(input).filter(evidence => !isWithdrawn(evidence, input)),
+    input.zones,
+  );
   const lists: LocationAlerts = {active: [], elsewhere: [], lastKnown: []};
-  for (const evidence of collectEvidence(input).sort((first, second) => compareAlerts(first.alert, second.alert))) {
+  for (const evidence of evidenceList.sort((first, second) => compareAlerts(first.alert, second.alert))) {
     const listName = getListName(evidence, input);
     if (listName) {
       lists[listName].push(evidence.alert);

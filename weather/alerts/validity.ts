@@ -7,7 +7,7 @@ export const CANCELLING_VTEC_ACTIONS = ['CAN', 'UPG'];
 const MAX_CONFIRMATION_AGE_MS = 10 * MINUTE_MS;
 
 /** In epoch milliseconds. */
-export interface TimeRange {
+interface TimeRange {
   startsAt: number;
   endsAt: number;
 }

@@ -95,13 +95,13 @@ function isSameMessageOrVtecEvent(first: NotificationRecord, second: Notificatio
   return first.alertId === second.alertId || (first.hasVtec && first.eventKey === second.eventKey);
 }
 
-/** Returns `previous` itself when `record` adds no zone to its message and no time to its event. */
-function extendRecord(previous: NotificationRecord, record: NotificationRecord): NotificationRecord {
-  if (!isSameMessageOrVtecEvent(previous, record)) {
-    return previous;
+/** Returns `record` itself when `source` adds no zone to its message and no time to its event. */
+function extendRecord(record: NotificationRecord, source: NotificationRecord): NotificationRecord {
+  if (!isSameMessageOrVtecEvent(record, source)) {
+    return record;
   }
-  const extended = record.endsAt > previous.endsAt ? {...previous, endsAt: record.endsAt} : previous;
-  return previous.alertId === record.alertId ? addZoneKeys(extended, record.zoneKeys) : extended;
+  const extendedRecord = source.endsAt > record.endsAt ? {...record, endsAt: source.endsAt} : record;
+  return record.alertId === source.alertId ? addZoneKeys(extendedRecord, source.zoneKeys) : extendedRecord;
 }
 
 /** A routine VTEC update only extends its event's records. Any other id is appended: an update can reference it. */
@@ -110,7 +110,7 @@ export function mergeRecord(records: Records, record: NotificationRecord): Notif
     ? isAlreadyNotified(records, record)
     : records.some(({alertId}) => alertId === record.alertId);
   const extendedRecords = records.map(previous => extendRecord(previous, record));
-  return isRedundant ? extendedRecords : [...extendedRecords, record];
+  return isRedundant ? extendedRecords : [...extendedRecords, records.reduce(extendRecord, record)];
 }
 
 export function removeExpiredRecords(records: Records, now: number): NotificationRecord[] {

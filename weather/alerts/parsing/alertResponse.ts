@@ -41,15 +41,21 @@ const propertiesSchema = z.object({
   parameters: parametersSchema,
 });
 
-const featureSchema = z.object({properties: propertiesSchema, geometry: geometrySchema});
+/** Any other timestamp substitutes for a missing `sent`. */
+const timedPropertiesSchema = propertiesSchema
+  .transform(properties => {
+    const {sent, effective, onset, expires, ends} = properties;
+    return {...properties, sent: sent ?? effective ?? onset ?? expires ?? ends ?? ''};
+  })
+  .refine(({sent}) => sent !== '', {
+    path: ['sent'],
+    error: 'None of sent, effective, onset, expires and ends is valid',
+  });
 
-function convertFeature({properties, geometry}: z.infer<typeof featureSchema>, context: z.RefinementCtx): Alert {
-  const {id, event, onset, ends, expires, parameters} = properties;
-  const sent = properties.sent ?? properties.effective ?? onset ?? expires ?? ends;
-  if (!sent) {
-    context.addIssue({code: 'custom', path: ['properties', 'sent'], message: `Alert ${id} has no valid timestamp`});
-    return z.NEVER;
-  }
+const featureSchema = z.object({properties: timedPropertiesSchema, geometry: geometrySchema});
+
+function convertFeature({properties, geometry}: z.infer<typeof featureSchema>): Alert {
+  const {id, event, sent, onset, ends, expires, parameters} = properties;
   return {
     id,
     event,
@@ -65,6 +71,7 @@ function convertFeature({properties, geometry}: z.infer<typeof featureSchema>, c
     onset,
     ends,
     expires: expires ?? ends ?? new Date(toEpochMs(sent) + DEFAULT_VALIDITY_MS).toISOString(),
+    timeZoneAbbreviation: parameters.timezone[0] ?? null,
     messageType: properties.messageType ?? 'Alert',
     references: properties.references.map(({identifier}) => identifier).filter(identifier => identifier !== id),
     vtec: parseVtec(parameters),

@@ -19,6 +19,7 @@ const TORNADO_DETECTIONS = new Map<string | undefined, Alert['threats']['tornado
 const parameterFieldsSchema = z.object({
   VTEC: lenientTextListSchema,
   NWSheadline: lenientTextListSchema,
+  timezone: lenientTextListSchema,
   maxWindGust: lenientTextListSchema,
   maxHailSize: lenientTextListSchema,
   tornadoDetection: lenientTextListSchema,

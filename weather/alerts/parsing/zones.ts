@@ -21,7 +21,7 @@ function parseGeocode({UGC, SAME}: Geocode): Alert['zones'] {
   const counties = [...UGC.filter(code => code[2] === 'C'), ...SAME.flatMap(code => convertSameCode(code) ?? [])];
   // A UGC code does not distinguish a forecast zone from a fire zone.
   const zoneCodes = UGC.filter(code => code[2] === 'Z');
-  return {forecast: zoneCodes, county: [...new Set(counties)], fire: zoneCodes};
+  return {forecast: zoneCodes, county: counties, fire: zoneCodes};
 }
 
 /**

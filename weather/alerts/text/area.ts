@@ -18,11 +18,11 @@ function getAreaNames(alert: Alert, preferredZoneKeys: readonly string[]): strin
     .filter(name => name !== '');
   // The service lists names and zones in the same order. A civil authority's `areaDesc` is free text.
   const zoneKeys = getAlertZoneKeys(alert);
-  const preferredNames =
-    zoneKeys.length === names.length
-      ? preferredZoneKeys.flatMap(zoneKey => names[zoneKeys.indexOf(zoneKey)] ?? [])
-      : [];
-  return [...new Set([...preferredNames, ...names])];
+  const isPreferred = zoneKeys.map(zoneKey => zoneKeys.length === names.length && preferredZoneKeys.includes(zoneKey));
+  return [
+    ...names.filter((_name, index) => isPreferred[index]),
+    ...names.filter((_name, index) => !isPreferred[index]),
+  ];
 }
 
 function formatNames(names: string[], visibleCount: number): string {

@@ -1,7 +1,7 @@
 import type {Alert} from 'types/alert';
 import {formatClockTime, formatTimeWithDay} from 'utils/timeFormat';
 
-const UTC_OFFSET = '+00:00';
+const NON_ZERO_OFFSET_PATTERN = /[+-](?!00:00)\d\d:\d\d$/;
 
 const OFFSETS_BY_ABBREVIATION = new Map([
   ['ChST', '+10:00'],
@@ -27,30 +27,31 @@ interface NamedOffset {
   offset: string;
 }
 
-function getHeadlineOffsets(headline: string): NamedOffset[] {
-  return headline.split(/\W+/).flatMap(name => {
+function getStatedOffsets({headline, timeZoneAbbreviation}: Alert): NamedOffset[] {
+  const words = timeZoneAbbreviation ? [timeZoneAbbreviation] : headline.split(/\W+/);
+  return words.flatMap(name => {
     const offset = OFFSETS_BY_ABBREVIATION.get(name);
     return offset ? [{name, offset}] : [];
   });
 }
 
-/** An offset alone does not identify an abbreviation (-05:00 is both EST and CDT), so the headline supplies it. */
-function getNamedOffset(timestamp: string, headline: string): NamedOffset {
-  const offset = /[+-](?!00:00)\d\d:\d\d$/.exec(timestamp)?.[0];
-  const headlineOffsets = getHeadlineOffsets(headline);
+/** An offset alone does not identify an abbreviation (-05:00 is both EST and CDT), so `alert` must state it. */
+function getNamedOffset(timestamp: string, alert: Alert): NamedOffset {
+  const offset = NON_ZERO_OFFSET_PATTERN.exec(timestamp)?.[0];
+  const statedOffsets = getStatedOffsets(alert);
   if (!offset) {
-    return headlineOffsets.at(-1) ?? {name: 'UTC', offset: UTC_OFFSET};
+    return statedOffsets.at(-1) ?? {name: 'UTC', offset: '+00:00'};
   }
   const numericName = `UTC${offset.replace(/^([+-])0/, '$1').replace(':00', '')}`;
-  return headlineOffsets.find(candidate => candidate.offset === offset) ?? {name: numericName, offset};
+  return statedOffsets.find(candidate => candidate.offset === offset) ?? {name: numericName, offset};
 }
 
 /**
  * Formats `timestamp`, which belongs to `alert`, in the issuer's local time: `2:15 PM CDT`, `7:00 AM CST Sunday`, or
- * `2:15 PM UTC-5` when the headline has no abbreviation for its offset.
+ * `2:15 PM UTC-5` when `alert` states no abbreviation for its offset.
  */
 export function formatIssuerTime(timestamp: string, alert: Alert, now: number, is24Hour: boolean): string {
-  const {name, offset} = getNamedOffset(timestamp, alert.headline);
+  const {name, offset} = getNamedOffset(timestamp, alert);
   const format = {timeZone: offset, is24Hour};
   const clockTime = formatClockTime(timestamp, format);
   return formatTimeWithDay(timestamp, now, format).replace(clockTime, `${clockTime} ${name}`);

@@ -7,34 +7,34 @@ export interface Paragraph {
   text: string;
 }
 
-/** Each pattern captures the label, and matches only if text follows it. */
+/** Each pattern captures the label of a reflowed paragraph, and matches only if text follows it. */
 const LABEL_PATTERNS = [
-  // `* WHAT...`, or `* STORM SURGE` on its own line above a list
-  /^\* ([A-Z][A-Z/]*(?: [A-Z/]+){0,3})(?:\.\.\.|\s*\n(?=\s*- ))\s*(?=\S)/,
+  // `• WHAT...`, or `• STORM SURGE` on its own line above a list
+  /^• ([A-Z][A-Z/]*(?: [A-Z/]+){0,3})(?:\.\.\.|(?=\n• ))\s*(?=\S)/,
   // `HAZARD...`
-  /^(WHAT|WHERE|WHEN|HAZARDS?|SOURCE|IMPACTS?|ADDITIONAL DETAILS|HEALTH INFORMATION)\.\.\.\s*(?=\S)/,
-  // `* Affected Area:` or `* Winds...`
-  /^\* ([A-Z][A-Za-z]+(?: [A-Z][A-Za-z]+){0,2})(?::\s|\.\.\.)\s*(?=\S)/,
+  /^(WHAT|WHERE|WHEN|HAZARD|SOURCE|IMPACTS?|ADDITIONAL DETAILS|HEALTH INFORMATION)\.\.\.\s*(?=\S)/,
+  // `• Affected Area:` or `• Winds...`
+  /^• ([A-Z][A-Za-z]+(?: [A-Z][A-Za-z]+){0,2})(?::\s|\.\.\.)\s*(?=\S)/,
 ];
 
 /** The whitespace before `* WHERE...`. Some messages have spaces there instead of a blank line. */
 const BULLET_LABEL_GAP_PATTERN = /\s(?=\* [A-Z][A-Z /]+\.\.\.)/g;
 /** A label that a blank line separates from its text. */
-const DETACHED_LABEL_PATTERN = /^(\* [A-Z][A-Z /]+\.\.\.)\s+(?=[^\s*])/gm;
+const DETACHED_LABEL_PATTERN = /^(\* [A-Z][A-Z /]+\.\.\.)\n\s+(?=[^\s*])/gm;
 /** A first line such as `TORMLB`, which routes the product within the service. */
 const PRODUCT_CODE_PATTERN = /^[A-Z]{3}[A-Z\d]{3}\n\n/;
 
-/** Puts a blank line before each labelled bullet and none between a label and its text. */
-export function normalizeBullets(description: string): string {
-  return description.replace(BULLET_LABEL_GAP_PATTERN, '\n\n').replace(DETACHED_LABEL_PATTERN, '$1\n');
+/** Reflows `description` so that each labelled bullet is one paragraph. */
+export function reflowDescription(description: string): string {
+  return reflowText(description.replace(BULLET_LABEL_GAP_PATTERN, '\n\n').replace(DETACHED_LABEL_PATTERN, '$1\n'));
 }
 
 function parseParagraph(paragraph: string): Paragraph {
   const match = LABEL_PATTERNS.map(pattern => pattern.exec(paragraph)).find(result => result !== null);
-  return {label: match?.[1]?.toUpperCase() ?? null, text: reflowText(paragraph.slice(match?.[0].length))};
+  return {label: match?.[1]?.toUpperCase() ?? null, text: paragraph.slice(match?.[0].length)};
 }
 
 /** Returns all of `description` except its product code. */
 export function parseParagraphs(description: string): Paragraph[] {
-  return splitParagraphs(normalizeBullets(description.replace(PRODUCT_CODE_PATTERN, ''))).map(parseParagraph);
+  return splitParagraphs(reflowDescription(description).replace(PRODUCT_CODE_PATTERN, '')).map(parseParagraph);
 }

@@ -21,6 +21,7 @@ function isIntentionalBreak(line: string, nextLine: string): boolean {
     FORECAST_PERIOD_PATTERN.test(nextLine) ||
     (LIST_INTRODUCTION_PATTERN.test(line) && !/^[a-z]/.test(nextLine)) ||
     line.includes(COLUMN_GAP) ||
+    nextLine.includes(COLUMN_GAP) ||
     line.length > MAX_WRAP_WIDTH ||
     isEarlyBreak(line, nextLine)
   );

@@ -2,7 +2,7 @@ import type {Alert} from 'types/alert';
 import {joinParts} from 'utils/text';
 import type {TimeFormat} from 'utils/timeFormat';
 import {getAlertTitle, isEmergency} from 'weather/alerts/text/labels';
-import {normalizeBullets, type Paragraph, parseParagraphs} from 'weather/alerts/text/paragraphs';
+import {type Paragraph, parseParagraphs, reflowDescription} from 'weather/alerts/text/paragraphs';
 import {reflowText} from 'weather/alerts/text/reflow';
 import {formatAlertTiming} from 'weather/alerts/text/timing';
 
@@ -49,10 +49,11 @@ function selectWhatParagraphs(paragraphs: Paragraph[]): Paragraph[] {
   if (labels.includes('HAZARD')) {
     return filterByLabel(paragraphs, ['HAZARD', 'IMPACT']);
   }
-  return filterByLabel(paragraphs, [null]).slice(0, 1);
+  // Forecasters emphasize a paragraph with ellipses: `...THIS IS A PARTICULARLY DANGEROUS SITUATION...`.
+  return filterByLabel(paragraphs, [null]).filter(({text}, index) => index === 0 || text.startsWith('...'));
 }
 
-/** The summary states the subject of free text and the place of an emergency. Otherwise it repeats the headline. */
+/** The summary states the subject of free text and the area of an emergency. Otherwise it repeats the headline. */
 function getWhatText(alert: Alert, whatParagraphs: Paragraph[]): string {
   const isFreeText = whatParagraphs.every(({label}) => label === null);
   const summary = isFreeText || isEmergency(alert) ? formatSummary(alert) : null;
@@ -84,7 +85,7 @@ export function getAlertSections(alert: Alert, now: number, format: TimeFormat):
   const whatParagraphs = selectWhatParagraphs(paragraphs);
   const whereParagraphs = filterByLabel(paragraphs, ['WHERE']);
   const whenParagraphs = filterByLabel(paragraphs, ['WHEN']);
-  const description = reflowText(normalizeBullets(alert.description));
+  const description = reflowDescription(alert.description);
   const instruction = alert.instruction && reflowText(alert.instruction);
   return {
     what: getWhatText(alert, whatParagraphs),
