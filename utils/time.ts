@@ -1,4 +1,6 @@
-import {formatInTimeZone, fromZonedTime} from 'date-fns-tz';
+import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
+
+import {getWallClock} from 'utils/wallClock';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -14,7 +16,7 @@ export function toEpochMs(instant: Instant): number {
 
 /** Returns the calendar date of `instant` in `timeZone` as `yyyy-MM-dd`. */
 export function getLocalDate(instant: Instant, timeZone: string): string {
-  return formatInTimeZone(toEpochMs(instant), timeZone, 'yyyy-MM-dd');
+  return getWallClock(toEpochMs(instant), timeZone).localDate;
 }
 
 /** Returns the epoch milliseconds at which `localDate` (`yyyy-MM-dd`) begins in `timeZone`. */

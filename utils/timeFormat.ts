@@ -1,6 +1,7 @@
-import {formatInTimeZone} from 'date-fns-tz';
+import {format as formatDate} from 'date-fns/format';
 
 import {DAY_MS, getLocalDate, HOUR_MS, type Instant, MINUTE_MS, toEpochMs} from 'utils/time';
+import {getWallClock, type WallClock} from 'utils/wallClock';
 
 /** The location's time zone and the phone's 12- or 24-hour setting. */
 export interface TimeFormat {
@@ -12,29 +13,37 @@ export interface TimeFormat {
 const WEEKDAY_RANGE_MS = 5 * DAY_MS;
 
 /** `2:15 PM` or `14:15`. */
+export function formatTimeOfDay({hour, minute}: Pick<WallClock, 'hour' | 'minute'>, is24Hour: boolean): string {
+  const minuteText = String(minute).padStart(2, '0');
+  return is24Hour
+    ? `${String(hour).padStart(2, '0')}:${minuteText}`
+    : `${((hour + 11) % 12) + 1}:${minuteText} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
 export function formatClockTime(instant: Instant, {timeZone, is24Hour}: TimeFormat): string {
-  return formatInTimeZone(toEpochMs(instant), timeZone, is24Hour ? 'HH:mm' : 'h:mm a');
+  return formatTimeOfDay(getWallClock(toEpochMs(instant), timeZone), is24Hour);
 }
 
 /** `2 PM` or `14:00`. */
-export function formatHour(instant: Instant, {timeZone, is24Hour}: TimeFormat): string {
-  return formatInTimeZone(toEpochMs(instant), timeZone, is24Hour ? 'HH:00' : 'h a');
+export function formatHour(instant: Instant, format: TimeFormat): string {
+  return formatClockTime(instant, format).replace(/:\d\d/, format.is24Hour ? ':00' : '');
 }
 
 /** `2:15 PM` on the date of `now`, else `2:15 PM Wednesday` or `2:15 PM Jan 3`. */
 export function formatTimeWithDay(instant: Instant, now: number, format: TimeFormat): string {
   const time = toEpochMs(instant);
   const clockTime = formatClockTime(time, format);
-  if (getLocalDate(time, format.timeZone) === getLocalDate(now, format.timeZone)) {
+  const localDate = getLocalDate(time, format.timeZone);
+  if (localDate === getLocalDate(now, format.timeZone)) {
     return clockTime;
   }
   const dayPattern = Math.abs(time - now) < WEEKDAY_RANGE_MS ? 'EEEE' : 'MMM d';
-  return `${clockTime} ${formatInTimeZone(time, format.timeZone, dayPattern)}`;
+  return `${clockTime} ${formatLocalDate(localDate, dayPattern)}`;
 }
 
 /** Formats `localDate` (`yyyy-MM-dd`) with a date-fns `pattern`. */
 export function formatLocalDate(localDate: string, pattern: string): string {
-  return formatInTimeZone(Date.parse(`${localDate}T12:00:00Z`), 'UTC', pattern);
+  return formatDate(new Date(`${localDate}T12:00:00`), pattern);
 }
 
 /** `34 min`, `2 h` or `14 h 12 min`. */
