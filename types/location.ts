@@ -47,7 +47,7 @@ export const savedLocationSchema = z.object({
   coordinates: coordinatesSchema.nullable(),
   area: serviceAreaSchema.nullable(),
   grid: gridCellSchema.nullable(),
-  /** When the point lookup last succeeded for `coordinates`. */
+  /** When the point lookup last answered for `coordinates`. With a null `area`, the answer was "not covered". */
   pointCheckedAt: timestampSchema.nullable(),
   /** The observation station that the user chose. Null selects the nearest usable one. */
   stationId: z.string().nullable(),

@@ -3,12 +3,13 @@ import {z} from 'zod';
 import {conditionCodeSchema} from 'types/condition';
 import {timestampSchema} from 'types/timestamp';
 
-export interface Station {
-  id: string;
-  name: string;
+export const stationSchema = z.object({
+  id: z.string(),
+  name: z.string(),
   /** Distance from the location. */
-  distanceKm: number;
-}
+  distanceKm: z.number(),
+});
+export type Station = z.infer<typeof stationSchema>;
 
 export const observationSchema = z.object({
   stationId: z.string(),

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {airQualitySchema} from 'types/airQuality';
 import {alertSchema} from 'types/alert';
 import {discussionSchema, forecastPeriodSchema, gridForecastSchema, hourlyPointSchema} from 'types/forecast';
-import {observationSchema} from 'types/observation';
+import {observationSchema, stationSchema} from 'types/observation';
 
 /** The model that each weather source yields. */
 export const sourceSchemas = {
@@ -13,6 +13,7 @@ export const sourceSchemas = {
   /** The forecast with metric units in its narrative text. */
   metricForecast: z.array(forecastPeriodSchema),
   hourly: z.array(hourlyPointSchema),
+  stations: z.array(stationSchema),
   /** Null when no nearby station has a usable observation. */
   observation: observationSchema.nullable(),
   airQuality: airQualitySchema,

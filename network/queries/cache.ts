@@ -1,0 +1,27 @@
+import type {Runtime} from 'runtime';
+import type {Clock} from 'services/deviceServices';
+import type {Snapshot} from 'types/snapshot';
+
+interface SnapshotQuery {
+  state: {data: Snapshot<unknown> | undefined};
+}
+
+/** A `fetchedAt` far in the future, after the clock was set back, is not fresh. */
+export function isFresh(fetchedAt: number, now: number, maxAgeMs: number): boolean {
+  return Math.abs(now - fetchedAt) < maxAgeMs;
+}
+
+/** Returns a `staleTime` option that measures a snapshot's age on `clock`, also across restarts. */
+export function createStaleTime(clock: Clock, maxAgeMs: number): (query: SnapshotQuery) => number {
+  return ({state}) => (state.data && isFresh(state.data.fetchedAt, clock.getTime(), maxAgeMs) ? Infinity : 0);
+}
+
+export function getLocationQueryKey(locationId: string): readonly unknown[] {
+  return ['weather', locationId];
+}
+
+/** Deletes the cached and stored weather of a location and cancels its requests. */
+export function discardWeather({queryClient, storage}: Runtime, locationId: string): void {
+  storage.snapshots.removeLocation(locationId);
+  queryClient.removeQueries({queryKey: getLocationQueryKey(locationId)});
+}

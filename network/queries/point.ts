@@ -1,0 +1,106 @@
+import {isNotFoundError, NoForecastError, NotCoveredError} from 'network/errors';
+import {fetchPoint} from 'network/nws/points';
+import {createStaleTime, discardWeather, isFresh} from 'network/queries/cache';
+import type {Runtime} from 'runtime';
+import {findLocation, updateLocation} from 'storage/locations';
+import type {Coordinates, ForecastPoint, GridCell, SavedLocation} from 'types/location';
+import {DAY_MS} from 'utils/time';
+
+const POINT_MAX_AGE_MS = DAY_MS;
+
+/** Resolves to null outside coverage. Concurrent and repeated lookups of the same coordinates share one request. */
+export async function lookUpPoint(
+  {queryClient, services}: Runtime,
+  coordinates: Coordinates,
+  maxAgeMs = POINT_MAX_AGE_MS,
+): Promise<ForecastPoint | null> {
+  const snapshot = await queryClient.query({
+    queryKey: ['point', coordinates],
+    queryFn: async () => {
+      const data = await fetchPoint(services.httpClient, coordinates).catch((error: unknown) => {
+        if (error instanceof NotCoveredError) {
+          return null;
+        }
+        throw error;
+      });
+      return {data, fetchedAt: services.clock.getTime()};
+    },
+    staleTime: createStaleTime(services.clock, maxAgeMs),
+  });
+  return snapshot.data;
+}
+
+function hasLeftArea({area}: SavedLocation, point: ForecastPoint | null): boolean {
+  const zones = point?.area.zones;
+  return area !== null && (area.zones.forecastZone !== zones?.forecastZone || area.zones.county !== zones.county);
+}
+
+/** Looks up the point of a location and stores the result in its record. */
+async function updatePoint(runtime: Runtime, locationId: string, maxAgeMs: number): Promise<void> {
+  const {locations} = runtime.storage;
+  const coordinates = findLocation(locations, locationId)?.coordinates;
+  if (!coordinates) {
+    return;
+  }
+  const point = await lookUpPoint(runtime, coordinates, maxAgeMs);
+
+  // The location can be deleted or moved while the request is in flight.
+  const location = findLocation(locations, locationId);
+  if (location?.coordinates !== coordinates) {
+    return;
+  }
+  // A fixed location does not leave coverage, and a spurious 404 must not end its alert monitoring.
+  if (!point && location.area && !location.isCurrent) {
+    return;
+  }
+  if (location.isCurrent && hasLeftArea(location, point)) {
+    discardWeather(runtime, locationId);
+  }
+  const pointCheckedAt = new Date(runtime.services.clock.getTime()).toISOString();
+  updateLocation(locations, locationId, {area: point?.area ?? null, grid: point?.grid ?? null, pointCheckedAt});
+}
+
+/** Repeats the point lookup daily, because the service reassigns grid cells and zones without notice. */
+export async function refreshPoint(runtime: Runtime, location: SavedLocation, isForced: boolean): Promise<void> {
+  const {id, grid, pointCheckedAt} = location;
+  if (pointCheckedAt === null) {
+    await updatePoint(runtime, id, POINT_MAX_AGE_MS);
+    return;
+  }
+  const isDue = !isFresh(Date.parse(pointCheckedAt), runtime.services.clock.getTime(), POINT_MAX_AGE_MS);
+  if (isDue || (isForced && !grid)) {
+    await updatePoint(runtime, id, 0);
+  }
+}
+
+function getGridCell(runtime: Runtime, locationId: string): GridCell {
+  const grid = findLocation(runtime.storage.locations, locationId)?.grid;
+  if (!grid) {
+    throw new NoForecastError();
+  }
+  return grid;
+}
+
+/** Calls `request` with the grid cell of a location. After a 404 it repeats the point lookup and the request once. */
+export async function requestGridCell<Result>(
+  runtime: Runtime,
+  locationId: string,
+  request: (grid: GridCell) => Promise<Result>,
+): Promise<Result> {
+  if (findLocation(runtime.storage.locations, locationId)?.pointCheckedAt === null) {
+    await updatePoint(runtime, locationId, POINT_MAX_AGE_MS);
+  }
+  try {
+    return await request(getGridCell(runtime, locationId));
+  } catch (error) {
+    if (!isNotFoundError(error)) {
+      throw error;
+    }
+  }
+  await updatePoint(runtime, locationId, 0);
+  try {
+    return await request(getGridCell(runtime, locationId));
+  } catch (error) {
+    throw isNotFoundError(error) ? new NoForecastError() : error;
+  }
+}

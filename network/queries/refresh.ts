@@ -1,0 +1,84 @@
+import {CancelledError} from '@tanstack/react-query';
+
+import {describeError, NoForecastError} from 'network/errors';
+import {refreshPoint} from 'network/queries/point';
+import {getSourceQuery, loadSource} from 'network/queries/sourceQuery';
+import type {Runtime} from 'runtime';
+import {findLocation} from 'storage/locations';
+import type {SavedLocation} from 'types/location';
+import type {SourceName} from 'types/snapshot';
+import {logger} from 'utils/logger';
+import {isOutsideCoverage} from 'weather/coverage';
+
+export const ALERT_SOURCES: readonly SourceName[] = ['pointAlerts', 'zoneAlerts'];
+const WEATHER_SOURCES: readonly SourceName[] = [
+  'forecast',
+  'hourly',
+  'observation',
+  'airQuality',
+  'gridForecast',
+  'discussion',
+];
+
+export interface RefreshOptions {
+  /** Defaults to every source that the app shows. */
+  sources?: readonly SourceName[];
+  /** Also requests the sources that are still fresh. */
+  isForced?: boolean;
+}
+
+function getWeatherSources({storage}: Runtime): readonly SourceName[] {
+  return storage.settings.getState().tempUnit === 'C' ? [...WEATHER_SOURCES, 'metricForecast'] : WEATHER_SOURCES;
+}
+
+/** Resolves to true when `request` fails. A cancellation and a spot without a forecast are not failures. */
+async function detectFailure(name: string, request: Promise<unknown>): Promise<boolean> {
+  try {
+    await request;
+    return false;
+  } catch (error) {
+    if (error instanceof CancelledError || error instanceof NoForecastError) {
+      return false;
+    }
+    logger.warn(`Refreshing source "${name}" failed: ${describeError(error)}`);
+    return true;
+  }
+}
+
+/** Requests the stale sources of a location in parallel. Each one reaches the screen as it arrives. Never rejects. */
+export async function refreshWeather(
+  runtime: Runtime,
+  locationId: string,
+  {sources = [...ALERT_SOURCES, ...getWeatherSources(runtime)], isForced = false}: RefreshOptions = {},
+): Promise<{hasFailed: boolean}> {
+  const location = findLocation(runtime.storage.locations, locationId);
+  if (!location) {
+    return {hasFailed: false};
+  }
+  const isPointRequired = location.pointCheckedAt === null;
+  const pointFailure = detectFailure('point', refreshPoint(runtime, location, isForced));
+  const sourceFailures = await Promise.all(
+    sources
+      .filter(name => getSourceQuery(runtime, location, name).enabled)
+      .map(name => detectFailure(name, loadSource(runtime, location, name, {isForced}))),
+  );
+  const hasFailed = ((await pointFailure) && isPointRequired) || sourceFailures.includes(true);
+
+  // Outside coverage the alert request answers 400.
+  const latestLocation = findLocation(runtime.storage.locations, locationId);
+  return {hasFailed: hasFailed && latestLocation !== undefined && !isOutsideCoverage(latestLocation)};
+}
+
+function hasData(runtime: Runtime, location: SavedLocation, name: SourceName): boolean {
+  return runtime.queryClient.getQueryData(getSourceQuery(runtime, location, name).queryKey) !== undefined;
+}
+
+/** Keeps an open screen current. A weather source without data is left to its Retry button, so its card stays still. */
+export async function pollWeather(runtime: Runtime, locationId: string): Promise<void> {
+  const location = findLocation(runtime.storage.locations, locationId);
+  if (!location || isOutsideCoverage(location)) {
+    return;
+  }
+  const sources = getWeatherSources(runtime).filter(name => hasData(runtime, location, name));
+  await refreshWeather(runtime, locationId, {sources: [...ALERT_SOURCES, ...sources]});
+}

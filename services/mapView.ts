@@ -1,0 +1,5 @@
+import type {Coordinates} from 'types/location';
+
+export interface MapViewProps {
+  marker: Coordinates | null;
+}

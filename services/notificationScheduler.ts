@@ -1,0 +1,5 @@
+import type {PermissionStatus} from 'services/deviceServices';
+
+export interface NotificationScheduler {
+  getPermission: () => Promise<PermissionStatus>;
+}

@@ -1,0 +1,5 @@
+export interface TimePickerProps {
+  /** `HH:mm`. */
+  value: string;
+  onChange: (value: string) => void;
+}
