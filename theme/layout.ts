@@ -1,0 +1,11 @@
+export const SCREEN_MARGIN = 16;
+export const CARD_PADDING = 16;
+export const CARD_GAP = 12;
+export const CARD_RADIUS = 16;
+export const BUTTON_RADIUS = 12;
+export const MIN_TOUCH_SIZE = 44;
+/** Without the bottom safe area inset. */
+export const TAB_BAR_HEIGHT = 56;
+
+/** For elements that float above other content. */
+export const FLOATING_SHADOW = '0 4px 16px rgba(11, 21, 38, 0.16)';

@@ -1,0 +1,16 @@
+import {useColorScheme} from 'react-native';
+
+import {type Colors, DARK_COLORS, LIGHT_COLORS} from 'theme/colors';
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+}
+
+const LIGHT_THEME: Theme = {isDark: false, colors: LIGHT_COLORS};
+const DARK_THEME: Theme = {isDark: true, colors: DARK_COLORS};
+
+/** Follows the system appearance. */
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}

@@ -1,0 +1,31 @@
+import type {AlertCategory} from 'types/alert';
+
+export interface ColorPair {
+  background: string;
+  foreground: string;
+}
+
+export const ALERT_COLORS: Record<AlertCategory | 'emergency', ColorPair> = {
+  emergency: {background: '#6E0F4B', foreground: '#FFFFFF'},
+  warning: {background: '#C9302B', foreground: '#FFFFFF'},
+  watch: {background: '#FFB020', foreground: '#262626'},
+  advisory: {background: '#FFE58F', foreground: '#262626'},
+  outlook: {background: '#C9D6E8', foreground: '#142D56'},
+  other: {background: '#C9D6E8', foreground: '#142D56'},
+};
+
+/** The EPA colors, from Good to Hazardous. */
+export const AQI_COLORS = ['#00E400', '#FFFF00', '#FF7E00', '#FF0000', '#8F3F97', '#7E0023'] as const;
+
+/** From Dry to Miserable. */
+export const COMFORT_COLORS = ['#B5DDFF', '#87E8DE', '#95DE64', '#FFE58F', '#FFC069', '#FF9C6E', '#FF7875'] as const;
+
+export const TEMPERATURE_STOPS = [
+  {tempF: 0, color: '#8570E6'},
+  {tempF: 25, color: '#408CF5'},
+  {tempF: 42, color: '#40C4DC'},
+  {tempF: 56, color: '#73CD78'},
+  {tempF: 68, color: '#FACD3C'},
+  {tempF: 82, color: '#FA8C28'},
+  {tempF: 98, color: '#DE3C37'},
+] as const;
