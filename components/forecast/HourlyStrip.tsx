@@ -1,0 +1,87 @@
+import {memo, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
+
+import {ConditionIcon} from 'components/artwork/ConditionIcon';
+import {VerticalStack} from 'components/core';
+import {isNotableChance, PrecipitationChance} from 'components/forecast/PrecipitationChance';
+import {Typography} from 'components/text';
+import {useNow} from 'hooks/useNow';
+import {useSetting} from 'hooks/useSettings';
+import {useTimeFormat} from 'hooks/useTimeFormat';
+import {CARD_PADDING} from 'theme';
+import type {HourlyPoint} from 'types/forecast';
+import type {SavedLocation} from 'types/location';
+import {joinParts, spellOutUnits} from 'utils/text';
+import {HOUR_MS, toEpochMs} from 'utils/time';
+import {formatHour} from 'utils/timeFormat';
+import {formatPercent, formatTemperature} from 'weather/format';
+import {isSunUp} from 'weather/sunMoon';
+
+const HOUR_COUNT = 24;
+export const HOURLY_STRIP_HEIGHT = 92;
+
+interface HourColumnProps {
+  hour: HourlyPoint;
+  timeText: string;
+  temperatureText: string;
+  isDaytime: boolean;
+}
+
+function HourColumn({hour, timeText, temperatureText, isDaytime}: HourColumnProps): ReactNode {
+  const hasChance = isNotableChance(hour.precipPct);
+  const chanceText = hasChance && `${formatPercent(hour.precipPct)} chance of precipitation`;
+  return (
+    <VerticalStack
+      accessible
+      aria-label={spellOutUnits(joinParts([timeText, hour.shortText, temperatureText, chanceText]))}
+      align="center"
+      style={styles.column}>
+      <Typography variant="caption" weight="bold" color="textSecondary">
+        {timeText}
+      </Typography>
+      <ConditionIcon condition={hour.condition} isDaytime={isDaytime} size={38} />
+      <Typography weight="bold">{temperatureText}</Typography>
+      {hasChance && <PrecipitationChance precipPct={hour.precipPct} />}
+    </VerticalStack>
+  );
+}
+
+interface HourlyStripProps {
+  location: SavedLocation;
+  hours: HourlyPoint[];
+}
+
+/** Uses the gesture handler's scroll view, whose activation cancels the swipe between locations. */
+export const HourlyStrip = memo(function HourlyStrip({location, hours}: HourlyStripProps): ReactNode {
+  const now = useNow(HOUR_MS);
+  const timeFormat = useTimeFormat(location);
+  const tempUnit = useSetting('tempUnit');
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}>
+      {hours.slice(0, HOUR_COUNT).map(hour => {
+        const startMs = toEpochMs(hour.startTime);
+        return (
+          <HourColumn
+            key={hour.startTime}
+            hour={hour}
+            timeText={startMs <= now ? 'Now' : formatHour(startMs, timeFormat)}
+            temperatureText={formatTemperature(hour.tempF, tempUnit)}
+            // The forecast's own day always lasts from 06:00 to 18:00.
+            isDaytime={location.coordinates ? isSunUp(location.coordinates, startMs + HOUR_MS / 2) : hour.isDaytime}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: {marginHorizontal: -CARD_PADDING, marginBottom: -4},
+  content: {paddingHorizontal: 8, minHeight: HOURLY_STRIP_HEIGHT},
+  column: {minWidth: 54, paddingHorizontal: 6},
+});

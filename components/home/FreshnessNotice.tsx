@@ -1,0 +1,45 @@
+import type {ReactNode} from 'react';
+
+import {Notice} from 'components/content/Notice';
+import type {LocationProps} from 'components/locations/locationProps';
+import {useIsOnline} from 'hooks/useDeviceState';
+import {useClockValue} from 'hooks/useNow';
+import {usePositionStatus, useRequestPosition} from 'hooks/usePosition';
+import {useSource} from 'hooks/useSource';
+import {useTimeFormat} from 'hooks/useTimeFormat';
+import {joinParts} from 'utils/text';
+import {formatTimeWithDay} from 'utils/timeFormat';
+
+/** Says why the page may not be current, and when its oldest main source was updated. */
+export function FreshnessNotice({location}: LocationProps): ReactNode {
+  const isOnline = useIsOnline();
+  const lacksPosition = usePositionStatus() === 'unavailable' && location.isCurrent;
+  const requestPosition = useRequestPosition();
+  const timeFormat = useTimeFormat(location);
+  const sources = [useSource(location, 'forecast'), useSource(location, 'hourly'), useSource(location, 'observation')];
+  const updateTimes = sources.flatMap(source => source.snapshot?.fetchedAt ?? []);
+  const updateText = useClockValue(now =>
+    updateTimes.length > 0 ? `updated ${formatTimeWithDay(Math.min(...updateTimes), now, timeFormat)}` : null,
+  );
+  const failedSource = sources.find(source => source.hasFailed && source.snapshot !== undefined);
+  const formatMessage = (reason: string): string => joinParts([reason, updateText], ' — ');
+
+  if (!isOnline) {
+    return <Notice icon="cloud-offline-outline" message={formatMessage('Offline')} />;
+  }
+  if (lacksPosition) {
+    const action = {label: 'Retry', onPress: () => void requestPosition()};
+    return (
+      <Notice
+        icon="navigate-outline"
+        message={formatMessage('Can’t find your position. Last known area')}
+        action={action}
+      />
+    );
+  }
+  if (failedSource) {
+    const action = {label: 'Retry', onPress: failedSource.retry};
+    return <Notice icon="time-outline" message={formatMessage('Can’t refresh')} action={action} />;
+  }
+  return null;
+}

@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+
+import {ConditionIcon} from 'components/artwork/ConditionIcon';
+import {Button} from 'components/content/Button';
+import {Card} from 'components/content/Card';
+import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import type {MissingForecastReason} from 'hooks/useMissingForecastReason';
+
+const STATES = {
+  offline: {
+    badge: 'cloud-offline',
+    title: 'No recent weather saved',
+    message: 'The weather loads as soon as you’re back online.',
+  },
+  noForecast: {
+    badge: 'help-circle',
+    title: 'No forecast for this spot',
+    message: 'The National Weather Service has no local forecast here, but its alerts still appear.',
+  },
+} as const;
+
+interface MissingForecastCardProps {
+  reason: MissingForecastReason;
+  onRetry: () => void;
+}
+
+export function MissingForecastCard({reason, onRetry}: MissingForecastCardProps): ReactNode {
+  return (
+    <Card style={{paddingHorizontal: 0, paddingVertical: 0}}>
+      <EmptyState illustration={<ConditionIcon condition="ovc" size={ILLUSTRATION_SIZE} />} {...STATES[reason]}>
+        <Button variant="outlined" label="Retry" onPress={onRetry} />
+      </EmptyState>
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+
+import {ChoiceRow, DividedRows} from 'components/content/ListRow';
+import {Sheet} from 'components/content/Sheet';
+import {describeArea} from 'components/locations/locationText';
+import {useSelectableLocations} from 'hooks/useLocations';
+
+interface LocationPickerProps {
+  selectedLocationId: string | undefined;
+  onSelect: (locationId: string) => void;
+  onClose: () => void;
+}
+
+/** A sheet that lists the locations. It closes after a selection. */
+export function LocationPicker({selectedLocationId, onSelect, onClose}: LocationPickerProps): ReactNode {
+  const locations = useSelectableLocations();
+
+  function selectLocation(locationId: string): void {
+    onClose();
+    onSelect(locationId);
+  }
+
+  return (
+    <Sheet title="Choose a location" onClose={onClose}>
+      <DividedRows>
+        {locations.map(location => (
+          <ChoiceRow
+            key={location.id}
+            icon={location.isCurrent ? 'navigate-outline' : 'location-outline'}
+            title={location.name}
+            subtitle={describeArea(location)}
+            isSelected={location.id === selectedLocationId}
+            onPress={() => selectLocation(location.id)}
+          />
+        ))}
+      </DividedRows>
+    </Sheet>
+  );
+}

@@ -1,0 +1,5 @@
+import type {ReactNode} from 'react';
+
+export function BriefingEditorScreen(): ReactNode {
+  return null;
+}

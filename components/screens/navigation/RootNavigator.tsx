@@ -1,0 +1,63 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactNode} from 'react';
+
+import {AddLocationScreen} from 'components/screens/AddLocationScreen';
+import {AirQualityScreen} from 'components/screens/AirQualityScreen';
+import {AlertDetailScreen} from 'components/screens/AlertDetailScreen';
+import {AlertNotificationsScreen} from 'components/screens/AlertNotificationsScreen';
+import {BriefingEditorScreen} from 'components/screens/BriefingEditorScreen';
+import {DayDetailScreen} from 'components/screens/DayDetailScreen';
+import {DiscussionScreen} from 'components/screens/DiscussionScreen';
+import {FirstRunScreen} from 'components/screens/FirstRunScreen';
+import {LicensesScreen} from 'components/screens/LicensesScreen';
+import {renderScreenBoundary} from 'components/screens/navigation/screenBoundary';
+import {TabNavigator} from 'components/screens/navigation/TabNavigator';
+import {PrivacyScreen} from 'components/screens/PrivacyScreen';
+import {SettingsScreen} from 'components/screens/SettingsScreen';
+import {StationsScreen} from 'components/screens/StationsScreen';
+import {useSetting} from 'hooks/useSettings';
+import type {RootStackParamList} from 'routes';
+import {FONT_FAMILIES, useTheme} from 'theme';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactNode {
+  const {colors} = useTheme();
+  const hasCompletedFirstRun = useSetting('hasCompletedFirstRun');
+  return (
+    <Stack.Navigator
+      initialRouteName={hasCompletedFirstRun ? 'Tabs' : 'FirstRun'}
+      screenLayout={renderScreenBoundary}
+      screenOptions={{
+        headerBackButtonDisplayMode: 'minimal',
+        headerBackTitle: 'Back',
+        headerShadowVisible: false,
+        headerStyle: {backgroundColor: colors.background},
+        headerTintColor: colors.primary,
+        headerTitleAlign: 'center',
+        headerTitleStyle: {fontFamily: FONT_FAMILIES.black, fontSize: 17, color: colors.text},
+      }}>
+      <Stack.Group screenOptions={{headerShown: false}}>
+        <Stack.Screen name="FirstRun" component={FirstRunScreen} />
+        <Stack.Screen name="Tabs" component={TabNavigator} options={{animation: 'fade'}} />
+        <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
+      </Stack.Group>
+      <Stack.Screen name="DayDetail" component={DayDetailScreen} options={{title: 'Forecast'}} />
+      <Stack.Screen name="AirQuality" component={AirQualityScreen} options={{title: 'Air quality'}} />
+      <Stack.Screen name="Discussion" component={DiscussionScreen} options={{title: 'Forecast discussion'}} />
+      <Stack.Screen name="Stations" component={StationsScreen} options={{title: 'Weather station'}} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen
+        name="AlertNotifications"
+        component={AlertNotificationsScreen}
+        options={{title: 'Alert notifications'}}
+      />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} options={{title: 'Privacy statement'}} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Group screenOptions={{presentation: 'modal', headerShown: false}}>
+        <Stack.Screen name="AddLocation" component={AddLocationScreen} />
+        <Stack.Screen name="BriefingEditor" component={BriefingEditorScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

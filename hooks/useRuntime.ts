@@ -1,0 +1,18 @@
+import {createContext, use} from 'react';
+
+import type {Runtime} from 'runtime';
+import type {DeviceServices} from 'services/deviceServices';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) {
+    throw new Error('useRuntime requires a RuntimeContext provider.');
+  }
+  return runtime;
+}
+
+export function useServices(): DeviceServices {
+  return useRuntime().services;
+}
