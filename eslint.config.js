@@ -50,7 +50,7 @@ module.exports = defineConfig(
       ],
     },
   },
-  {files: ['**/*.js'], languageOptions: {globals: {__dirname: 'readonly', jest: 'readonly'}}},
+  {files: ['**/*.js'], languageOptions: {globals: {__dirname: 'readonly', afterEach: 'readonly', jest: 'readonly'}}},
   {files: ['scripts/**', 'benchmarks/**'], rules: {'no-console': 'off'}},
   importBoundaries,
 );

@@ -4,7 +4,7 @@ const BASE_DIRECTORIES = ['types', 'theme', 'utils'];
 
 const RELATIVE_IMPORTS = {regex: '^\\.', message: 'Import by absolute path from the project root.'};
 const TOOLING_IMPORTS = {regex: '^(dev|tests|benchmarks|scripts|relay)/', message: 'App code imports no tooling.'};
-const NATIVE_IMPORTS = {regex: '^services/native', message: 'Only index.ts imports services/native/.'};
+const NATIVE_IMPORTS = {regex: '^services/native/', message: 'Only index.ts imports services/native/.'};
 const REACT_IMPORTS = {regex: '^(react|react-native|expo.*)$', message: 'This directory runs without React.'};
 const APP_PATTERNS = [TOOLING_IMPORTS, NATIVE_IMPORTS];
 

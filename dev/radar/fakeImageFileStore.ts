@@ -1,0 +1,7 @@
+import type {ImageFileStore} from 'services/imageFileStore';
+
+export type FakeImageFileStore = ImageFileStore;
+
+export function createFakeImageFileStore(): FakeImageFileStore {
+  return {writeImage: fileName => fileName};
+}

@@ -1,0 +1,3 @@
+import type {Shot} from 'scripts/screenshots/shot';
+
+export const RADAR_SHOTS: Shot[] = [];
