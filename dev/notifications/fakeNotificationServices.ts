@@ -1,11 +1,16 @@
-import type {Clock, Connectivity, DeviceServices, Lifecycle} from 'services/deviceServices';
+import {createFakeRelay, type FakeRelay, type FakeRelayHost} from 'dev/notifications/fakeRelay';
+import {createFakeScheduler, type FakeScheduler} from 'dev/notifications/fakeScheduler';
+import type {PushGateway} from 'services/pushGateway';
 
-export type FakeNotificationServices = Pick<DeviceServices, 'notifications' | 'pushGateway'>;
+export interface FakeNotificationServices {
+  notifications: FakeScheduler;
+  relay: FakeRelay;
+  /** `relay`, until a scenario sets it to null for a build without a relay address. */
+  pushGateway: PushGateway | null;
+}
 
-export function createFakeNotificationServices(_device: {
-  clock: Clock;
-  lifecycle: Lifecycle;
-  connectivity: Connectivity;
-}): FakeNotificationServices {
-  return {notifications: {getPermission: () => Promise.resolve('granted')}, pushGateway: null};
+export function createFakeNotificationServices(host: FakeRelayHost): FakeNotificationServices {
+  const notifications = createFakeScheduler(host.clock);
+  const relay = createFakeRelay(host, notifications);
+  return {notifications, relay, pushGateway: relay};
 }
