@@ -40,3 +40,6 @@ export const SKY_GRADIENTS: Record<SkyKind, Record<Daylight, SkyGradient>> = {
     night: ['#1D1620', '#3F2E33', '#6B4F4A'],
   },
 };
+
+export const SUN_COLORS = ['#FFD65C', '#FA9F16'] as const;
+export const HOT_SUN_COLORS = ['#FFA940', '#F0483E'] as const;

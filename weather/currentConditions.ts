@@ -71,3 +71,17 @@ export function getCurrentConditions(
   }
   return hour && getForecastConditions(hour);
 }
+
+/** Puts `conditions` into the hour of `now`, so that the hour labelled "Now" agrees with the header. */
+export function applyCurrentConditions(
+  hours: HourlyPoint[],
+  conditions: CurrentConditions | null,
+  now: number,
+): HourlyPoint[] {
+  const currentHour = getCurrentHour(hours, now);
+  return hours.map(hour =>
+    conditions && hour === currentHour
+      ? {...hour, tempF: conditions.tempF, condition: conditions.condition, shortText: conditions.text}
+      : hour,
+  );
+}

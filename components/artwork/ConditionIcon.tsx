@@ -1,20 +1,12 @@
 import {memo, type ReactNode} from 'react';
-import Svg, {Circle, G, Path} from 'react-native-svg';
+import Svg, {G} from 'react-native-svg';
 
-import {type ConditionDrawing, getConditionDrawing, type Particle} from 'components/artwork/conditionDrawings';
+import {type ConditionDrawing, getConditionDrawing} from 'components/artwork/conditionDrawings';
 import type {GradientColors} from 'components/artwork/GradientPath';
 import {LineSymbolShape} from 'components/artwork/LineSymbolShape';
-import {SNOWFLAKE_PATH} from 'components/artwork/paths';
-import {
-  Bolt,
-  Cloud,
-  Crescent,
-  getTransform,
-  HOT_SUN_COLORS,
-  type Placement,
-  Sun,
-  SUN_COLORS,
-} from 'components/artwork/shapes';
+import {ParticleRow} from 'components/artwork/ParticleRow';
+import {Cloud, Crescent, getTransform, type Placement, Sun} from 'components/artwork/shapes';
+import {HOT_SUN_COLORS, SUN_COLORS} from 'theme';
 import type {ConditionCode} from 'types/condition';
 
 const CLOUD_COLORS: GradientColors = ['#DDE5F1', '#AEBDD4'];
@@ -25,14 +17,6 @@ const SUN_BEHIND_CLOUD: Placement = {x: -8, y: -7, scale: 0.76};
 const FULL_CLOUD: Placement = {x: 0, y: 0, scale: 1.12};
 /** With particles or a symbol below them, the sun and the clouds move up and shrink. */
 const UPPER_PART: Placement = {x: 0, y: -6, scale: 0.84};
-
-const PARTICLE_SHAPES: Record<Particle, ReactNode> = {
-  raindrop: <Path d="M1.2-3.2l-2.4 6.4" stroke="#2F8FF5" strokeWidth={3} strokeLinecap="round" />,
-  snowflake: <Path d={SNOWFLAKE_PATH} stroke="#4FA3F7" strokeWidth={1.7} strokeLinecap="round" />,
-  pellet: <Circle r={2.6} fill="#8C9BF0" />,
-  ice: <Path d="M0-4.6L3.2 0 0 4.6-3.2 0z" fill="#B47BEA" />,
-  bolt: <Bolt x={0} y={-4.5} />,
-};
 
 interface SunAndCloudsProps extends Pick<ConditionDrawing, 'sun' | 'cloud'> {
   isDaytime: boolean;
@@ -84,11 +68,7 @@ export const ConditionIcon = memo(function ConditionIcon({
       <G transform={particles || symbol ? getTransform(UPPER_PART) : undefined}>
         <SunAndClouds sun={sun} cloud={cloud} isDaytime={isDaytime} />
       </G>
-      {particles?.map((particle, index) => (
-        <G key={index} transform={getTransform({x: (index - 1) * 10.5, y: index === 1 ? 17 : 14})}>
-          {PARTICLE_SHAPES[particle]}
-        </G>
-      ))}
+      {particles && <ParticleRow particles={particles} x={0} y={14} />}
       {symbol && <LineSymbolShape symbol={symbol} x={0} y={sun || cloud ? 15 : 0} />}
     </Svg>
   );

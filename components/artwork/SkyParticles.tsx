@@ -9,11 +9,11 @@ import {createPulseAnimation, SkyLayer} from 'components/artwork/SkyLayer';
 const TILE_HEIGHT = 240;
 const TILE_OFFSETS = [0, 1, 2, 3].map(index => index * TILE_HEIGHT);
 
-/** Returns evenly scattered points from the R2 low-discrepancy sequence. */
-function getScatteredPoints(count: number, width: number, firstIndex = 0): {x: number; y: number; size: number}[] {
+/** Returns evenly scattered points from the R2 low-discrepancy sequence. Each value is between 0 and 1. */
+function getScatteredPoints(count: number, firstIndex: number): {x: number; y: number; size: number}[] {
   return Array.from({length: count}, (_, offset) => firstIndex + offset).map(index => ({
-    x: ((index * 0.754_877_7 + Math.sin(index) * 0.04 + 1) % 1) * width,
-    y: ((index * 0.569_840_3) % 1) * TILE_HEIGHT,
+    x: (index * 0.754_877_7 + Math.sin(index) * 0.04) % 1,
+    y: (index * 0.569_840_3) % 1,
     size: (index * 0.618_034) % 1,
   }));
 }
@@ -36,6 +36,8 @@ interface ParticleEffect {
   animations: CSSAnimationProperties[];
   tileOffsets: number[];
   opacity: number;
+  /** The left edge as a fraction of the width. A dot behind the text would read as a decimal point. */
+  minX: number;
   getPath: (x: number, y: number, size: number) => string;
 }
 
@@ -44,18 +46,21 @@ const EFFECTS = {
     animations: RAIN_ANIMATIONS,
     tileOffsets: TILE_OFFSETS,
     opacity: 0.26,
+    minX: 0,
     getPath: (x, y, size) => `M${x} ${y}h1.4v${10 + size * 12}h-1.4z`,
   },
   snow: {
     animations: SNOW_ANIMATIONS,
     tileOffsets: TILE_OFFSETS,
-    opacity: 0.5,
+    opacity: 0.7,
+    minX: 0.55,
     getPath: (x, y, size) => getCirclePath(x, y, 1.2 + size * 1.6),
   },
   stars: {
     animations: STAR_ANIMATIONS,
     tileOffsets: [0],
     opacity: 0.7,
+    minX: 0.45,
     getPath: (x, y, size) => getCirclePath(x, y, 0.5 + size * 0.8),
   },
 } satisfies Record<string, ParticleEffect>;
@@ -68,10 +73,14 @@ interface SkyParticlesProps {
 }
 
 export function SkyParticles({effect, width}: SkyParticlesProps): ReactNode {
-  const {animations, tileOffsets, opacity, getPath}: ParticleEffect = EFFECTS[effect];
+  const {animations, tileOffsets, opacity, minX, getPath}: ParticleEffect = EFFECTS[effect];
   return animations.map((animation, layerIndex) => {
-    const points = getScatteredPoints(PARTICLES_PER_TILE, width, 1 + layerIndex * PARTICLES_PER_TILE);
-    const path = tileOffsets.flatMap(offset => points.map(({x, y, size}) => getPath(x, y + offset, size))).join('');
+    const points = getScatteredPoints(PARTICLES_PER_TILE, 1 + layerIndex * PARTICLES_PER_TILE);
+    const path = tileOffsets
+      .flatMap(offset =>
+        points.map(({x, y, size}) => getPath((minX + x * (1 - minX)) * width, y * TILE_HEIGHT + offset, size)),
+      )
+      .join('');
     return (
       <SkyLayer key={layerIndex} animation={animation}>
         <Svg width={width} height={TILE_HEIGHT * tileOffsets.length}>

@@ -6,8 +6,10 @@ import Svg, {Circle} from 'react-native-svg';
 import {type ConditionDrawing, getConditionDrawing} from 'components/artwork/conditionDrawings';
 import type {GradientColors} from 'components/artwork/GradientPath';
 import {LineSymbolShape} from 'components/artwork/LineSymbolShape';
-import {Bolt, Cloud, Crescent, HOT_SUN_COLORS, Sun, SUN_COLORS} from 'components/artwork/shapes';
+import {ParticleRow} from 'components/artwork/ParticleRow';
+import {Cloud, Crescent, Sun} from 'components/artwork/shapes';
 import {createDriftAnimation, createPulseAnimation, SkyLayer} from 'components/artwork/SkyLayer';
+import {HOT_SUN_COLORS, SUN_COLORS} from 'theme';
 import type {ConditionCode, Daylight} from 'types/condition';
 
 const CLOUD_COLORS: Record<Daylight, GradientColors> = {
@@ -24,7 +26,7 @@ const DARK_CLOUD_COLORS: Record<Daylight, GradientColors> = {
 const HALO_ANIMATION = createPulseAnimation(0.45, 4000);
 const BACK_CLOUD_ANIMATION = createDriftAnimation(8, 9000);
 const FRONT_CLOUD_ANIMATION = createDriftAnimation(-8, 7000);
-const BOLT_ANIMATION = createPulseAnimation(0.55, 1800);
+const PARTICLES_ANIMATION = createPulseAnimation(0.55, 1800);
 
 interface SceneLayerProps extends PropsWithChildren {
   animation: CSSAnimationProperties;
@@ -75,8 +77,10 @@ function SunOrMoon({drawing, daylight}: ScenePartProps): ReactNode {
 
 function Clouds({drawing: {sun, cloud, particles}, daylight}: ScenePartProps): ReactNode {
   const colors = (cloud === 'dark' ? DARK_CLOUD_COLORS : CLOUD_COLORS)[daylight];
-  const frontCloud = sun ? {x: 28, y: 26, scale: cloud === 'small' ? 2.2 : 2.9} : {x: 16, y: 4, scale: 3.6};
-  const backCloud = sun ? {x: -56, y: 20, scale: 1.4} : {x: -38, y: -14, scale: 2.5};
+  const frontCloud = sun
+    ? {x: 26, y: particles ? 12 : 26, scale: cloud === 'small' ? 2.2 : 2.9}
+    : {x: 10, y: particles ? -6 : 4, scale: 3.3};
+  const backCloud = sun ? {x: -56, y: 20, scale: 1.4} : {x: -40, y: frontCloud.y - 16, scale: 2.3};
   return (
     <>
       <SceneLayer animation={BACK_CLOUD_ANIMATION}>
@@ -85,9 +89,15 @@ function Clouds({drawing: {sun, cloud, particles}, daylight}: ScenePartProps): R
       <SceneLayer animation={FRONT_CLOUD_ANIMATION}>
         <Cloud colors={colors} {...frontCloud} />
       </SceneLayer>
-      {particles?.includes('bolt') && (
-        <SceneLayer animation={BOLT_ANIMATION}>
-          <Bolt x={frontCloud.x - 6} y={54} scale={3} />
+      {particles && (
+        <SceneLayer animation={PARTICLES_ANIMATION}>
+          <ParticleRow
+            particles={particles}
+            x={frontCloud.x - 4}
+            y={frontCloud.y + frontCloud.scale * 12 + 15}
+            scale={2.3}
+            color="#CFE8FF"
+          />
         </SceneLayer>
       )}
     </>

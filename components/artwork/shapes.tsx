@@ -3,6 +3,7 @@ import {G, Path} from 'react-native-svg';
 
 import {type GradientColors, GradientPath} from 'components/artwork/GradientPath';
 import {BOLT_PATH, CLOUD_PATH, CRESCENT_PATH, SUN_PATH, SUN_RAYS_PATH} from 'components/artwork/paths';
+import {SUN_COLORS} from 'theme';
 
 /** The center of a shape in the parent's coordinates, and its scale factor. */
 export interface Placement {
@@ -11,8 +12,6 @@ export interface Placement {
   scale?: number;
 }
 
-export const SUN_COLORS: GradientColors = ['#FFD65C', '#FA9F16'];
-export const HOT_SUN_COLORS: GradientColors = ['#FFA940', '#F0483E'];
 const MOON_COLORS: GradientColors = ['#FBEBB0', '#E8C457'];
 const BOLT_COLORS: GradientColors = ['#FFE066', '#FFA216'];
 

@@ -6,6 +6,7 @@ import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {VerticalStack} from 'components/core';
 import {isNotableChance, PrecipitationChance} from 'components/forecast/PrecipitationChance';
 import {Typography} from 'components/text';
+import {useCurrentConditions} from 'hooks/useCurrentConditions';
 import {useNow} from 'hooks/useNow';
 import {useSetting} from 'hooks/useSettings';
 import {useTimeFormat} from 'hooks/useTimeFormat';
@@ -15,6 +16,7 @@ import type {SavedLocation} from 'types/location';
 import {joinParts, spellOutUnits} from 'utils/text';
 import {HOUR_MS, toEpochMs} from 'utils/time';
 import {formatHour} from 'utils/timeFormat';
+import {applyCurrentConditions} from 'weather/currentConditions';
 import {formatPercent, formatTemperature} from 'weather/format';
 import {isSunUp} from 'weather/sunMoon';
 
@@ -26,9 +28,11 @@ interface HourColumnProps {
   timeText: string;
   temperatureText: string;
   isDaytime: boolean;
+  /** Without a row of chances, the other rows spread over the same height. */
+  hasChanceRow: boolean;
 }
 
-function HourColumn({hour, timeText, temperatureText, isDaytime}: HourColumnProps): ReactNode {
+function HourColumn({hour, timeText, temperatureText, isDaytime, hasChanceRow}: HourColumnProps): ReactNode {
   const hasChance = isNotableChance(hour.precipPct);
   const chanceText = hasChance && `${formatPercent(hour.precipPct)} chance of precipitation`;
   return (
@@ -36,6 +40,7 @@ function HourColumn({hour, timeText, temperatureText, isDaytime}: HourColumnProp
       accessible
       aria-label={spellOutUnits(joinParts([timeText, hour.shortText, temperatureText, chanceText]))}
       align="center"
+      gap={hasChanceRow ? 0 : 6}
       style={styles.column}>
       <Typography variant="caption" weight="bold" color="textSecondary">
         {timeText}
@@ -57,18 +62,22 @@ export const HourlyStrip = memo(function HourlyStrip({location, hours}: HourlySt
   const now = useNow(HOUR_MS);
   const timeFormat = useTimeFormat(location);
   const tempUnit = useSetting('tempUnit');
+  const {conditions} = useCurrentConditions(location);
+  const visibleHours = applyCurrentConditions(hours.slice(0, HOUR_COUNT), conditions, now);
+  const hasChanceRow = visibleHours.some(hour => isNotableChance(hour.precipPct));
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}>
-      {hours.slice(0, HOUR_COUNT).map(hour => {
+      {visibleHours.map(hour => {
         const startMs = toEpochMs(hour.startTime);
         return (
           <HourColumn
             key={hour.startTime}
             hour={hour}
+            hasChanceRow={hasChanceRow}
             timeText={startMs <= now ? 'Now' : formatHour(startMs, timeFormat)}
             temperatureText={formatTemperature(hour.tempF, tempUnit)}
             // The forecast's own day always lasts from 06:00 to 18:00.

@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 
-import {Sun, SUN_COLORS} from 'components/artwork/shapes';
-import {useTheme} from 'theme';
+import {Sun} from 'components/artwork/shapes';
+import {SUN_COLORS, useTheme} from 'theme';
 
 const WIDTH = 320;
 const HEIGHT = 76;

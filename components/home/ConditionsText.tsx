@@ -18,7 +18,7 @@ export function ConditionsText({location}: LocationProps): ReactNode {
 
   if (isLoading) {
     return (
-      <Skeleton label="the temperature" gap={12} style={{opacity: 0.3, paddingTop: 16}}>
+      <Skeleton label="the temperature" gap={12} style={{opacity: 0.3, paddingTop: 16, height: 162}}>
         <SkeletonBlock width={140} height={84} />
         <SkeletonBlock width={120} height={18} />
         <SkeletonBlock width={220} height={14} />
@@ -26,24 +26,27 @@ export function ConditionsText({location}: LocationProps): ReactNode {
     );
   }
 
+  if (!conditions) {
+    return (
+      <Typography variant="value" weight="light" color="onSky">
+        No current reading
+      </Typography>
+    );
+  }
+
   function describeTemperature(name: string, tempF: number | null | undefined): string | null {
     return typeof tempF === 'number' ? `${name} ${formatTemperature(tempF, tempUnit)}` : null;
   }
 
-  const temperatureText = formatTemperature(conditions?.tempF ?? null, tempUnit);
-  const skyText = conditions
-    ? joinParts([conditions.isForecast && 'Forecast', conditions.text], ': ')
-    : 'No current reading';
+  const temperatureText = formatTemperature(conditions.tempF, tempUnit);
+  const skyText = joinParts([conditions.isForecast && 'Forecast', conditions.text], ': ');
   const detailText = joinParts([
-    describeTemperature('Feels like', conditions?.feelsLikeF),
+    describeTemperature('Feels like', conditions.feelsLikeF),
     describeTemperature('High', today?.highF),
     describeTemperature('Low', today?.lowF),
   ]);
   return (
-    <VerticalStack
-      accessible
-      aria-label={spellOutUnits(joinParts([conditions && temperatureText, skyText, detailText]))}
-      gap={2}>
+    <VerticalStack accessible aria-label={spellOutUnits(joinParts([temperatureText, skyText, detailText]))} gap={2}>
       <Typography variant="display" color="onSky">
         {temperatureText}
       </Typography>

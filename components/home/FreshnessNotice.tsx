@@ -8,7 +8,11 @@ import {usePositionStatus, useRequestPosition} from 'hooks/usePosition';
 import {useSource} from 'hooks/useSource';
 import {useTimeFormat} from 'hooks/useTimeFormat';
 import {joinParts} from 'utils/text';
+import {HOUR_MS} from 'utils/time';
 import {formatTimeWithDay} from 'utils/timeFormat';
+
+/** A younger cache is shown without a notice while it is being refreshed, so the page does not jump on each launch. */
+const MAX_UNLABELLED_AGE_MS = 12 * HOUR_MS;
 
 /** Says why the page may not be current, and when its oldest main source was updated. */
 export function FreshnessNotice({location}: LocationProps): ReactNode {
@@ -21,6 +25,7 @@ export function FreshnessNotice({location}: LocationProps): ReactNode {
   const updateText = useClockValue(now =>
     updateTimes.length > 0 ? `updated ${formatTimeWithDay(Math.min(...updateTimes), now, timeFormat)}` : null,
   );
+  const isOld = useClockValue(now => now - Math.min(...updateTimes) > MAX_UNLABELLED_AGE_MS);
   const failedSource = sources.find(source => source.hasFailed && source.snapshot !== undefined);
   const formatMessage = (reason: string): string => joinParts([reason, updateText], ' — ');
 
@@ -29,17 +34,11 @@ export function FreshnessNotice({location}: LocationProps): ReactNode {
   }
   if (lacksPosition) {
     const action = {label: 'Retry', onPress: () => void requestPosition()};
-    return (
-      <Notice
-        icon="navigate-outline"
-        message={formatMessage('Can’t find your position. Last known area')}
-        action={action}
-      />
-    );
+    return <Notice icon="navigate-outline" message={formatMessage('Can’t find your position')} action={action} />;
   }
   if (failedSource) {
     const action = {label: 'Retry', onPress: failedSource.retry};
     return <Notice icon="time-outline" message={formatMessage('Can’t refresh')} action={action} />;
   }
-  return null;
+  return isOld && <Notice icon="refresh" message={formatMessage('Refreshing')} />;
 }

@@ -49,6 +49,6 @@ export function SkyHeader({location, topBarHeight, scrollOffset}: SkyHeaderProps
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: 20, paddingTop: 4, paddingBottom: 20, minHeight: 188},
+  content: {paddingHorizontal: 20, paddingTop: 4, paddingBottom: 20},
   scene: {position: 'absolute', right: 4},
 });

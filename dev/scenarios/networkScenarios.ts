@@ -25,7 +25,9 @@ export const NETWORK_SCENARIOS = {
     device.clock.advanceTime(25 * MINUTE_MS);
     ENDPOINTS.forEach(endpoint => device.providers.setFault(endpoint, '503'));
   }),
-  'points-failure': defineFailure('points'),
+  'points-failure': defineScenario('503 from points, at the current location', {placeIds: []}, ({providers}) =>
+    providers.setFault('points', '503'),
+  ),
   'forecast-failure': defineFailure('forecast'),
   'hourly-failure': defineFailure('hourly'),
   'amounts-failure': defineFailure('gridForecast'),
