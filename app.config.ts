@@ -1,0 +1,123 @@
+import type {ExpoConfig} from 'expo/config';
+import {AndroidConfig, withAndroidManifest} from 'expo/config-plugins';
+
+import {version} from './package.json';
+
+// Expo evaluates this file without the project's module paths, so it repeats three values of theme/colors.ts.
+const LIGHT_BACKGROUND = '#F6F8FC';
+const DARK_BACKGROUND = '#0B1526';
+const PRIMARY = '#096DD9';
+
+/** An empty value, as in a copy of .env.sample, counts as unset. */
+function getEnvironmentVariable(name: string): string | undefined {
+  return (process.env[name] as string | undefined) || undefined;
+}
+
+const appId = getEnvironmentVariable('APP_ID') ?? 'app.fairvane';
+const iosGoogleMapsApiKey = getEnvironmentVariable('GOOGLE_MAPS_IOS_API_KEY');
+const androidGoogleMapsApiKey = getEnvironmentVariable('GOOGLE_MAPS_ANDROID_API_KEY');
+
+/** The APIs that React Native and the Expo modules call, with Apple's reason codes. */
+const REQUIRED_REASON_APIS = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1'],
+  SystemBootTime: ['35F9.1'],
+  DiskSpace: ['E174.1'],
+};
+
+const ios: ExpoConfig['ios'] = {
+  bundleIdentifier: appId,
+  config: {usesNonExemptEncryption: false},
+  infoPlist: {
+    RCTAsyncStorageExcludeFromBackup: true,
+    NSAppTransportSecurity: {NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true},
+  },
+  entitlements: {'com.apple.developer.usernotifications.time-sensitive': true},
+  privacyManifests: {
+    NSPrivacyTracking: false,
+    NSPrivacyTrackingDomains: [],
+    // The relay stores a push token with zone codes.
+    NSPrivacyCollectedDataTypes: ['CoarseLocation', 'DeviceID'].map(dataType => ({
+      NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+      NSPrivacyCollectedDataTypeLinked: false,
+      NSPrivacyCollectedDataTypeTracking: false,
+      NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+    })),
+    NSPrivacyAccessedAPITypes: Object.entries(REQUIRED_REASON_APIS).map(([category, reasons]) => ({
+      NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+      NSPrivacyAccessedAPITypeReasons: reasons,
+    })),
+  },
+};
+
+const android: ExpoConfig['android'] = {
+  package: appId,
+  allowBackup: false,
+  googleServicesFile: getEnvironmentVariable('GOOGLE_SERVICES_FILE'),
+  adaptiveIcon: {
+    backgroundImage: './assets/icons/adaptive-background.png',
+    foregroundImage: './assets/icons/adaptive-foreground.png',
+    monochromeImage: './assets/icons/adaptive-monochrome.png',
+  },
+  permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+  blockedPermissions: [
+    'android.permission.READ_EXTERNAL_STORAGE',
+    'android.permission.SYSTEM_ALERT_WINDOW',
+    'android.permission.WRITE_EXTERNAL_STORAGE',
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  ],
+};
+
+const plugins: ExpoConfig['plugins'] = [
+  'expo-background-task',
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission: 'Fairvane uses your location only to fetch the weather and alerts where you are.',
+      locationAlwaysPermission: false,
+      locationAlwaysAndWhenInUsePermission: false,
+      locationFullAccuracyPermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  ['expo-notifications', {icon: './assets/icons/notification.png', color: PRIMARY}],
+  [
+    'expo-splash-screen',
+    {
+      image: './assets/icons/splash.png',
+      imageWidth: 160,
+      backgroundColor: LIGHT_BACKGROUND,
+      dark: {image: './assets/icons/splash.png', backgroundColor: DARK_BACKGROUND},
+    },
+  ],
+  ['react-native-maps', {iosGoogleMapsApiKey, androidGoogleMapsApiKey}],
+];
+
+const config: ExpoConfig = {
+  name: 'Fairvane',
+  slug: 'fairvane',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/app.png',
+  ios,
+  android,
+  plugins,
+  extra: {mapPlatforms: [iosGoogleMapsApiKey && 'ios', androidGoogleMapsApiKey && 'android'].filter(Boolean)},
+};
+
+/** By default Firebase registers the installation with Google at start-up, before the user turns on monitoring. */
+function withoutFirebaseAutoInit(baseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(baseConfig, manifestConfig => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'firebase_messaging_auto_init_enabled',
+      'false',
+    );
+    return manifestConfig;
+  });
+}
+
+export default withoutFirebaseAutoInit(config);

@@ -1,0 +1,25 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+
+const TOOLING_MODULE_PATTERN = /^\/(dev|tests|benchmarks|scripts|relay)\//;
+
+/** Returns the project-relative paths of the modules in the exported bundle of `platform`. */
+function listBundledModules(platform: string): string[] {
+  const bundleDirectory = path.join('dist/_expo/static/js', platform);
+  return readdirSync(bundleDirectory)
+    .filter(fileName => fileName.endsWith('.map'))
+    .map(fileName => readFileSync(path.join(bundleDirectory, fileName), 'utf8'))
+    .flatMap(sourceMap => (JSON.parse(sourceMap) as {sources: string[]}).sources);
+}
+
+for (const platform of ['ios', 'android']) {
+  const modulePaths = listBundledModules(platform);
+  if (!modulePaths.includes('/App.tsx')) {
+    throw new Error(`The ${platform} source map does not list /App.tsx, so its paths cannot be checked.`);
+  }
+  const toolingPaths = modulePaths.filter(modulePath => TOOLING_MODULE_PATTERN.test(modulePath));
+  if (toolingPaths.length > 0) {
+    throw new Error(`The ${platform} bundle contains tooling modules: ${toolingPaths.join(', ')}`);
+  }
+  console.log(`The ${platform} bundle has ${modulePaths.length} modules and no tooling module.`);
+}
