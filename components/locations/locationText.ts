@@ -1,6 +1,9 @@
 import type {SavedLocation} from 'types/location';
 
-/** Returns `Near Tulsa, OK` for the current location, and undefined for a saved one. */
-export function describeArea({isCurrent, area}: SavedLocation): string | undefined {
-  return isCurrent && area?.nearestTown ? `Near ${area.nearestTown}` : undefined;
+/**
+ * Returns `Near Tulsa, OK` for the current location, or `Last near Tulsa, OK` until the point lookup confirms the
+ * stored area. Returns undefined for a saved location.
+ */
+export function describeArea({isCurrent, area, pointCheckedAt}: SavedLocation): string | undefined {
+  return isCurrent && area?.nearestTown ? `${pointCheckedAt ? 'Near' : 'Last near'} ${area.nearestTown}` : undefined;
 }

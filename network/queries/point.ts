@@ -49,15 +49,16 @@ async function updatePoint(runtime: Runtime, locationId: string, maxAgeMs: numbe
   if (location?.coordinates !== coordinates) {
     return;
   }
-  // A fixed location does not leave coverage, and a spurious 404 must not end its alert monitoring.
-  if (!point && location.area && !location.isCurrent) {
-    return;
-  }
-  if (location.isCurrent && hasLeftArea(location, point)) {
+  // For unchanged coordinates, a 404 or a null grid is a fault of the service. It must not end monitoring or forecasts.
+  const confirmedPoint = location.pointCheckedAt === null ? null : location;
+  if (!confirmedPoint && hasLeftArea(location, point)) {
     discardWeather(runtime, locationId);
   }
-  const pointCheckedAt = new Date(runtime.services.clock.getTime()).toISOString();
-  updateLocation(locations, locationId, {area: point?.area ?? null, grid: point?.grid ?? null, pointCheckedAt});
+  updateLocation(locations, locationId, {
+    area: point?.area ?? confirmedPoint?.area ?? null,
+    grid: point?.grid ?? confirmedPoint?.grid ?? null,
+    pointCheckedAt: new Date(runtime.services.clock.getTime()).toISOString(),
+  });
 }
 
 /** Repeats the point lookup daily, because the service reassigns grid cells and zones without notice. */

@@ -55,14 +55,25 @@ export async function refreshWeather(
   if (!location) {
     return {hasFailed: false};
   }
-  const isPointRequired = location.pointCheckedAt === null;
   const pointFailure = detectFailure('point', refreshPoint(runtime, location, isForced));
+
+  async function refreshSource(name: SourceName): Promise<boolean> {
+    const latestLocation = findLocation(runtime.storage.locations, locationId);
+    if (!latestLocation || !getSourceQuery(runtime, latestLocation, name).enabled) {
+      return false;
+    }
+    return detectFailure(name, loadSource(runtime, latestLocation, name, {isForced}));
+  }
+
+  // A source that lacks its input can obtain it from the point lookup.
   const sourceFailures = await Promise.all(
-    sources
-      .filter(name => getSourceQuery(runtime, location, name).enabled)
-      .map(name => detectFailure(name, loadSource(runtime, location, name, {isForced}))),
+    sources.map(name =>
+      getSourceQuery(runtime, location, name).enabled
+        ? refreshSource(name)
+        : pointFailure.then(() => refreshSource(name)),
+    ),
   );
-  const hasFailed = ((await pointFailure) && isPointRequired) || sourceFailures.includes(true);
+  const hasFailed = ((await pointFailure) && location.pointCheckedAt === null) || sourceFailures.includes(true);
 
   // Outside coverage the alert request answers 400.
   const latestLocation = findLocation(runtime.storage.locations, locationId);

@@ -23,6 +23,7 @@ function createSourceContext(runtime: Runtime, location: SavedLocation, signal: 
     clock: runtime.services.clock,
     signal,
     requestGridCell: request => requestGridCell(runtime, location.id, request),
+    readStoredSource: name => runtime.storage.snapshots.read(location.id, name)?.data,
     loadSource: async name => (await loadSource(runtime, location, name)).data,
   };
 }

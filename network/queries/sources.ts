@@ -8,9 +8,10 @@ import {fetchStations} from 'network/nws/stations';
 import {fetchAirQuality} from 'network/openMeteo/airQuality';
 import type {DeviceServices} from 'services/deviceServices';
 import type {Coordinates, GridCell, SavedLocation} from 'types/location';
-import type {Station} from 'types/observation';
+import type {Observation, Station} from 'types/observation';
 import type {SourceData, SourceName} from 'types/snapshot';
 import {DAY_MS, MINUTE_MS, SECOND_MS} from 'utils/time';
+import {isObservationUsable} from 'weather/observation';
 
 export const WEATHER_MAX_AGE_MS = 10 * MINUTE_MS;
 /** The service caches alert responses for this long. */
@@ -19,6 +20,7 @@ const ALERTS_MAX_AGE_MS = 30 * SECOND_MS;
 export interface SourceContext extends Pick<DeviceServices, 'httpClient' | 'clock'> {
   signal: AbortSignal;
   requestGridCell: <Result>(request: (grid: GridCell) => Promise<Result>) => Promise<Result>;
+  readStoredSource: <Name extends SourceName>(name: Name) => SourceData<Name> | undefined;
   /** Returns another source of the same location, from the cache when it is fresh. */
   loadSource: <Name extends SourceName>(name: Name) => Promise<SourceData<Name>>;
 }
@@ -57,6 +59,15 @@ function moveStationFirst(stations: Station[], stationId: string | null): Statio
   return [...stations.filter(({id}) => id === stationId), ...stations.filter(({id}) => id !== stationId)];
 }
 
+/** Stations can report null values for a cycle. The previous observation then stands for as long as it is usable. */
+async function loadObservation(context: SourceContext, stationId: string | null): Promise<Observation | null> {
+  const {httpClient, clock, signal, loadSource, readStoredSource} = context;
+  const stations = moveStationFirst(await loadSource('stations'), stationId);
+  const observation =
+    (await fetchUsableObservation(httpClient, stations, clock.getTime(), signal)) ?? readStoredSource('observation');
+  return observation && isObservationUsable(observation, clock.getTime()) ? observation : null;
+}
+
 export const SOURCES: {[Name in SourceName]: Source<SourceData<Name>>} = {
   pointAlerts: defineSource(
     getCoordinates,
@@ -85,10 +96,7 @@ export const SOURCES: {[Name in SourceName]: Source<SourceData<Name>>} = {
   ),
   observation: defineSource(
     ({coordinates, stationId}) => coordinates && {coordinates, stationId},
-    async ({httpClient, clock, signal, loadSource}, {stationId}) => {
-      const stations = moveStationFirst(await loadSource('stations'), stationId);
-      return fetchUsableObservation(httpClient, stations, clock.getTime(), signal);
-    },
+    (context, {stationId}) => loadObservation(context, stationId),
   ),
   airQuality: defineSource(getCoordinates, ({httpClient, signal}, coordinates) =>
     fetchAirQuality(httpClient, coordinates, signal),

@@ -15,7 +15,7 @@ import {TabNavigator} from 'components/screens/navigation/TabNavigator';
 import {PrivacyScreen} from 'components/screens/PrivacyScreen';
 import {SettingsScreen} from 'components/screens/SettingsScreen';
 import {StationsScreen} from 'components/screens/StationsScreen';
-import {useSetting} from 'hooks/useSettings';
+import {useIsFirstRun} from 'hooks/useIsFirstRun';
 import type {RootStackParamList} from 'routes';
 import {FONT_FAMILIES, useTheme} from 'theme';
 
@@ -23,10 +23,10 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactNode {
   const {colors} = useTheme();
-  const hasCompletedFirstRun = useSetting('hasCompletedFirstRun');
+  const isFirstRun = useIsFirstRun();
   return (
     <Stack.Navigator
-      initialRouteName={hasCompletedFirstRun ? 'Tabs' : 'FirstRun'}
+      initialRouteName={isFirstRun ? 'FirstRun' : 'Tabs'}
       screenLayout={renderScreenBoundary}
       screenOptions={{
         headerBackButtonDisplayMode: 'minimal',

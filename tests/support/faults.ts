@@ -1,0 +1,2 @@
+/** Each of these makes a request fail. The `nulls` fault leaves some responses valid and is tested apart. */
+export const FAILURES = ['500', '503', '403Html', '429', 'timeout', 'networkError', 'truncatedJson', 'emptyBody'];
