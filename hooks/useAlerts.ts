@@ -2,8 +2,11 @@ import {useMemo} from 'react';
 
 import {useIsOnline} from 'hooks/useDeviceState';
 import {useNow} from 'hooks/useNow';
-import {useSource} from 'hooks/useSource';
+import {type ManualRefresh, useManualRefresh} from 'hooks/useRefresh';
+import {type SourceResult, useSource} from 'hooks/useSource';
 import {isFresh} from 'network/queries/cache';
+import {ALERT_SOURCES} from 'network/queries/refresh';
+import {UNKNOWN_POSITION} from 'storage/locations';
 import type {SavedLocation} from 'types/location';
 import {MINUTE_MS} from 'utils/time';
 import {type LocationAlerts, selectLocationAlerts} from 'weather/alerts/locationAlerts';
@@ -11,20 +14,41 @@ import {type LocationAlerts, selectLocationAlerts} from 'weather/alerts/location
 /** Longer than the poll interval. An older response no longer shows that there are no other alerts. */
 const MAX_CHECK_AGE_MS = 3 * MINUTE_MS;
 
+/** Has neither coordinates nor zones, so nothing is requested or stored for it. */
+const NULL_LOCATION: SavedLocation = {
+  ...UNKNOWN_POSITION,
+  id: 'none',
+  name: 'None',
+  isCurrent: false,
+  monitorAlerts: false,
+  createdAt: '1970-01-01T00:00:00Z',
+  area: null,
+  stationId: null,
+};
+
 export interface AlertsResult extends LocationAlerts {
   /** The lists hold the last known alerts in every status, and are complete only in `ready`. */
   status: 'ready' | 'loading' | 'failed' | 'offline';
-  /** The time of the latest successful request. */
+  /** The time of the last complete check, which is that of the older response. */
   checkedAt: number | null;
-  retry: () => void;
 }
 
-export function useAlerts(location: SavedLocation): AlertsResult {
+export function isCheckUnavailable({status}: AlertsResult): boolean {
+  return status === 'failed' || status === 'offline';
+}
+
+function getCheckTime(sources: SourceResult<unknown>[]): number | null {
+  const fetchTimes = sources.flatMap(source => source.snapshot?.fetchedAt ?? []);
+  return sources.length > 0 && fetchTimes.length === sources.length ? Math.min(...fetchTimes) : null;
+}
+
+/** Without a `location`, the lists are empty and the check is unavailable. */
+export function useAlerts(location: SavedLocation = NULL_LOCATION): AlertsResult {
   const point = useSource(location, 'pointAlerts');
   const zone = useSource(location, 'zoneAlerts');
   const isOnline = useIsOnline();
   const now = useNow();
-  const {coordinates, area} = location;
+  const {coordinates, area, isCurrent} = location;
   const lists = useMemo(
     () =>
       selectLocationAlerts({
@@ -36,24 +60,27 @@ export function useAlerts(location: SavedLocation): AlertsResult {
       }),
     [point.snapshot, zone.snapshot, coordinates, area, now],
   );
-  const checkTimes = [point, zone].flatMap(source => source.snapshot?.fetchedAt ?? []);
-  const checkedAt = checkTimes.length > 0 ? Math.max(...checkTimes) : null;
+  const enabledSources = [coordinates && point, area && zone].filter(source => source !== null);
+  const checkedAt = getCheckTime(enabledSources);
+  const isLocating = isCurrent && !coordinates && point.statusWithoutData === 'loading';
 
   function getStatus(): AlertsResult['status'] {
     if (!isOnline) {
       return 'offline';
     }
-    // Without an area, a missing position leaves no request to make.
-    if (point.hasFailed || zone.hasFailed || (point.status === 'failed' && !area)) {
+    if (isLocating) {
+      return 'loading';
+    }
+    if (enabledSources.length === 0 || enabledSources.some(source => source.hasFailed)) {
       return 'failed';
     }
     return checkedAt !== null && isFresh(checkedAt, now, MAX_CHECK_AGE_MS) ? 'ready' : 'loading';
   }
 
-  return {
-    ...lists,
-    status: getStatus(),
-    checkedAt,
-    retry: zone.hasFailed && !point.hasFailed ? zone.retry : point.retry,
-  };
+  return {...lists, status: getStatus(), checkedAt};
+}
+
+/** Returns the state and action of a Retry button or a pull that checks the alerts again. */
+export function useAlertsRefresh(location: SavedLocation): ManualRefresh {
+  return useManualRefresh([location], ALERT_SOURCES);
 }

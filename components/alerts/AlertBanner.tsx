@@ -1,5 +1,34 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect, useState} from 'react';
 
-export function AlertBanner(_props: {location?: unknown}): ReactNode {
-  return null;
+import {SecondaryAlertRows} from 'components/alerts/SecondaryAlertRows';
+import {TopAlertButton} from 'components/alerts/TopAlertButton';
+import {UnavailableCheckNotice} from 'components/alerts/UnavailableCheckNotice';
+import {Notice} from 'components/content/Notice';
+import type {LocationProps} from 'components/locations/locationProps';
+import {useAlerts} from 'hooks/useAlerts';
+import {SECOND_MS} from 'utils/time';
+
+/** A faster check shows no notice, so that Home does not shift on every launch. */
+const SLOW_CHECK_DELAY_MS = 2 * SECOND_MS;
+
+function SlowCheckNotice(): ReactNode {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), SLOW_CHECK_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isVisible && <Notice icon="hourglass-outline" message="Checking for alerts…" />;
+}
+
+/** The alerts on Home. It stays empty only when a check has found none. */
+export function AlertBanner({location}: LocationProps): ReactNode {
+  const alerts = useAlerts(location);
+  return (
+    <>
+      <TopAlertButton location={location} alerts={alerts} />
+      {alerts.status === 'loading' && <SlowCheckNotice />}
+      <UnavailableCheckNotice location={location} alerts={alerts} hasVisibleAlert={alerts.active.length > 0} />
+      <SecondaryAlertRows location={location} alerts={alerts} />
+    </>
+  );
 }

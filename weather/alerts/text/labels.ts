@@ -1,5 +1,7 @@
 import type {Alert, DamageThreat} from 'types/alert';
 
+export const EMERGENCY_MESSAGE = 'Life-threatening. Act now.';
+
 const EMERGENCY_TITLES = new Map([
   ['Tornado Warning', 'Tornado Emergency'],
   ['Flash Flood Warning', 'Flash Flood Emergency'],

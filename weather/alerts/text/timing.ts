@@ -1,6 +1,6 @@
 import type {Alert} from 'types/alert';
 import {joinParts} from 'utils/text';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from 'utils/time';
+import {DAY_MS, HOUR_MS, MINUTE_MS, toEpochMs} from 'utils/time';
 import {formatDuration, formatTimeWithDay, type TimeFormat} from 'utils/timeFormat';
 import {formatIssuerTime} from 'weather/alerts/text/issuerTime';
 import {
@@ -63,6 +63,11 @@ export function formatTimeRemaining(alert: Alert, now: number): string | null {
 export function formatRowTiming(alert: Alert, now: number, format: TimeFormat): string {
   const isEndNear = getTimeRange(alert).endsAt - now <= MAX_ROW_COUNTDOWN_MS;
   return joinParts([formatAlertTiming(alert, now, format), isEndNear && formatTimeRemaining(alert, now)]);
+}
+
+/** Whether the message expires while its event continues, so that `expires` could be misread as the end. */
+export function isExpiryBeforeEnd(alert: Alert): boolean {
+  return isOpenEnded(alert) || toEpochMs(alert.expires) < getTimeRange(alert).endsAt;
 }
 
 /** Returns the part of the next 24 h in which `alert` is in force. `start` equals `end` when there is none. */

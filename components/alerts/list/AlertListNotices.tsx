@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+
+import type {LocationAlertsProps} from 'components/alerts/locationAlertsProps';
+import {UnavailableCheckNotice} from 'components/alerts/UnavailableCheckNotice';
+import {Notice} from 'components/content/Notice';
+import {UndeliverableAlertsNotice} from 'components/monitoring/UndeliverableAlertsNotice';
+import {usePositionStatus, useRequestPosition} from 'hooks/usePosition';
+
+interface AlertListNoticesProps extends LocationAlertsProps {
+  /** Without rows, a full-screen state gives the result of the check. */
+  hasRows: boolean;
+}
+
+export function AlertListNotices({location, alerts, hasRows}: AlertListNoticesProps): ReactNode {
+  const lacksPosition = usePositionStatus() === 'unavailable' && location.isCurrent;
+  const requestPosition = useRequestPosition();
+  const hasActiveAlert = alerts.active.length > 0;
+  return (
+    <>
+      <UndeliverableAlertsNotice />
+      {lacksPosition && (
+        <Notice
+          icon="navigate-outline"
+          message="Can’t find your position. Showing your last known area."
+          action={{label: 'Try again', onPress: () => void requestPosition()}}
+        />
+      )}
+      {hasRows && <UnavailableCheckNotice location={location} alerts={alerts} hasVisibleAlert={hasActiveAlert} />}
+      {hasRows && !hasActiveAlert && alerts.status === 'ready' && (
+        <Notice tone="info" icon="checkmark-circle-outline" message="No active alerts for this location" />
+      )}
+    </>
+  );
+}
