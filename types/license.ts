@@ -1,7 +1,7 @@
 export interface PackageLicense {
   name: string;
-  /** An SPDX expression, such as `MIT`. */
-  licenseId: string;
+  /** An SPDX expression, such as `MIT`. Absent when the package declares none. */
+  licenseId?: string;
   /** The license text, as indices into `LicenseCatalog.paragraphs`. */
   paragraphIndices: number[];
 }

@@ -34,7 +34,7 @@ export function buildCatalog(sources: LicenseSource[]): LicenseCatalog {
   const paragraphs = [...new Set(entries.flatMap(entry => entry.paragraphs))];
   const packages = entries.map(entry => ({
     name: entry.name,
-    licenseId: entry.type ?? 'Custom license',
+    licenseId: entry.type,
     paragraphIndices: entry.paragraphs.map(paragraph => paragraphs.indexOf(paragraph)),
   }));
   return {packages, paragraphs};

@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+
+import {HorizontalStack, Icon, VerticalStack} from 'components/core';
+import type {LocationProps} from 'components/locations/locationProps';
+import {Typography} from 'components/text';
+import type {LocationProblem} from 'hooks/useLocationProblem';
+import {CARD_PADDING, useTheme} from 'theme';
+
+const MESSAGES: Record<LocationProblem, string> = {
+  noLocation: 'Location access is off. Allow it to see the weather and alerts wherever you are.',
+  notCovered: 'Not covered: US locations only',
+  noPosition: 'Can’t find your position. Check that location services are on, then pull down to try again.',
+};
+
+interface LocationProblemSummaryProps extends LocationProps {
+  problem: LocationProblem;
+}
+
+/** The upper part of a card that has no weather to show. */
+export function LocationProblemSummary({location, problem}: LocationProblemSummaryProps): ReactNode {
+  const {colors} = useTheme();
+  return (
+    <VerticalStack accessible gap={4} style={{backgroundColor: colors.primaryBackground, padding: CARD_PADDING}}>
+      <HorizontalStack gap={6}>
+        {location.isCurrent && <Icon name="navigate-outline" size={15} />}
+        <Typography variant="heading">{location.name}</Typography>
+      </HorizontalStack>
+      <Typography variant="small" color="textSecondary">
+        {MESSAGES[problem]}
+      </Typography>
+    </VerticalStack>
+  );
+}
