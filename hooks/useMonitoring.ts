@@ -2,6 +2,7 @@ import {useStore} from 'zustand';
 
 import {useLocations} from 'hooks/useLocations';
 import {useIsChannelBlocked} from 'hooks/useNotificationPermissions';
+import {useHasPositionPermission} from 'hooks/usePosition';
 import {useRuntime} from 'hooks/useRuntime';
 import {requestNotificationPermission} from 'notifications/permissions';
 import {updateLocation} from 'storage/locations';
@@ -46,6 +47,12 @@ export function useMonitoringStatus(): MonitoringStatus {
     return 'blocked';
   }
   return monitoredLocations.some(location => location.area !== null) ? (mode ?? 'starting') : 'unresolved';
+}
+
+/** True when the current location is monitored, but has no zones because the location permission has been revoked. */
+export function useIsCurrentLocationPaused(): boolean {
+  const hasPermission = useHasPositionPermission();
+  return useLocations().some(({isCurrent, monitorAlerts}) => isCurrent && monitorAlerts && !hasPermission);
 }
 
 /** Returns the epoch milliseconds of the last successful check, or null before the first. */

@@ -5,20 +5,24 @@ import {isChannelBlocked, requestNotificationPermission} from 'notifications/per
 import {getProcessState} from 'notifications/processState';
 import type {NotificationPermissions} from 'services/notificationScheduler';
 
-/** Returns null until the permissions have been read. */
-export function useNotificationPermissions(): NotificationPermissions | null {
-  return useStore(getProcessState(useRuntime()).permissions);
+/** `predicate` receives null until the permissions have been read. */
+function usePermissionFlag(predicate: (permissions: NotificationPermissions | null) => boolean): boolean {
+  return useStore(getProcessState(useRuntime()).permissions, predicate);
 }
 
 /** True when the notification permission or the Android channel `channelId` is off. */
 export function useIsChannelBlocked(channelId: string): boolean {
-  return useStore(getProcessState(useRuntime()).permissions, permissions => isChannelBlocked(permissions, channelId));
+  return usePermissionFlag(permissions => isChannelBlocked(permissions, channelId));
+}
+
+export function useCanScheduleExactAlarms(): boolean {
+  return usePermissionFlag(permissions => permissions?.canScheduleExactAlarms ?? true);
 }
 
 /** Returns the action that can unblock notifications: the prompt, or the system settings once it has been answered. */
 export function useUnblockNotificationsAction(): {label: string; onPress: () => void} {
   const runtime = useRuntime();
-  return useNotificationPermissions()?.status === 'undetermined'
-    ? {label: 'Allow notifications', onPress: () => void requestNotificationPermission(runtime)}
-    : {label: 'Open system settings', onPress: runtime.services.system.openSettings};
+  return usePermissionFlag(permissions => permissions?.status === 'undetermined')
+    ? {label: 'Allow', onPress: () => void requestNotificationPermission(runtime)}
+    : {label: 'Open Settings', onPress: runtime.services.system.openSettings};
 }

@@ -4,7 +4,7 @@ export const MAX_BRIEFINGS = 5;
 
 /** The fields that the user edits. */
 export const briefingDraftSchema = z.object({
-  locationId: z.string().min(1, 'Choose a location.'),
+  locationId: z.string().min(1),
   /** `HH:mm` in the phone's time zone. */
   time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   period: z.enum(['today', 'tonight']),

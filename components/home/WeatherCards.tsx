@@ -11,6 +11,7 @@ import {HourlyCard} from 'components/forecast/HourlyCard';
 import {SunMoonCard} from 'components/forecast/SunMoonCard';
 import {MissingForecastCard} from 'components/home/MissingForecastCard';
 import type {LocationProps} from 'components/locations/locationProps';
+import {MonitoringOfferCard} from 'components/monitoring/MonitoringOfferCard';
 import {useMissingForecastReason} from 'hooks/useMissingForecastReason';
 import {CARD_GAP, useIsLargeText} from 'theme';
 
@@ -74,6 +75,7 @@ export function WeatherCards({location}: LocationProps): ReactNode {
   return (
     <>
       {reason ? <MissingForecastCard reason={reason} onRetry={retry} /> : <ForecastCards location={location} />}
+      {hasPainted && <MonitoringOfferCard location={location} />}
       {hasPainted && reason !== 'offline' && <DetailCards location={location} hasStations={reason === null} />}
     </>
   );

@@ -11,6 +11,7 @@ import {FreshnessNotice} from 'components/home/FreshnessNotice';
 import {SkyHeader} from 'components/home/SkyHeader';
 import {WeatherCards} from 'components/home/WeatherCards';
 import type {LocationProps} from 'components/locations/locationProps';
+import {UndeliverableAlertsNotice} from 'components/monitoring/UndeliverableAlertsNotice';
 import {useManualRefresh} from 'hooks/useRefresh';
 import {useSky} from 'hooks/useSky';
 import {CARD_GAP, SCREEN_MARGIN, useTheme} from 'theme';
@@ -55,6 +56,7 @@ export function WeatherPage({location, isActive}: PageProps): ReactNode {
         <SkyHeader location={location} topBarHeight={topBarHeight} scrollOffset={scrollOffset} />
         <View style={styles.cards}>
           <FreshnessNotice location={location} />
+          <UndeliverableAlertsNotice />
           <CardBoundary title="Alerts">
             <AlertBanner location={location} />
           </CardBoundary>

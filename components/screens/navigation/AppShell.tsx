@@ -1,10 +1,12 @@
 import {NavigationContainer, type Theme as NavigationTheme} from '@react-navigation/native';
 import {StatusBar} from 'expo-status-bar';
-import {type ReactNode, useMemo} from 'react';
+import {type ReactNode, useMemo, useState} from 'react';
 
 import {ToastHost} from 'components/content/ToastHost';
 import {RootNavigator} from 'components/screens/navigation/RootNavigator';
 import {useOfflineAnnouncement} from 'hooks/useDeviceState';
+import {useNotificationEffects} from 'hooks/useNotificationEffects';
+import {useNotificationTaps} from 'hooks/useNotificationTaps';
 import {useAutomaticRefresh} from 'hooks/useRefresh';
 import {useServices} from 'hooks/useRuntime';
 import {useStorageRecovery} from 'hooks/useStorageRecovery';
@@ -27,8 +29,14 @@ function getNavigationTheme({isDark, colors}: Theme): NavigationTheme {
 /** Runs the app-wide effects. It has no children, so their subscriptions re-render nothing else. */
 function AppEffects(): ReactNode {
   useAutomaticRefresh();
+  useNotificationEffects();
   useOfflineAnnouncement();
   useStorageRecovery();
+  return null;
+}
+
+function NotificationTapHandler(): ReactNode {
+  useNotificationTaps();
   return null;
 }
 
@@ -36,11 +44,19 @@ export function AppShell(): ReactNode {
   const {system} = useServices();
   const theme = useTheme();
   const navigationTheme = useMemo(() => getNavigationTheme(theme), [theme]);
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
+
+  function handleReady(): void {
+    setIsNavigationReady(true);
+    system.hideSplashScreen();
+  }
+
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}} onReady={system.hideSplashScreen}>
+    <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}} onReady={handleReady}>
       <StatusBar style="auto" />
       <RootNavigator />
       <AppEffects />
+      {isNavigationReady && <NotificationTapHandler />}
       <ToastHost />
     </NavigationContainer>
   );
