@@ -38,10 +38,13 @@ export function createAlertIndex(alerts: readonly Alert[], now: number): AlertIn
   return alertIndex;
 }
 
-/** Returns one candidate for each message that is addressed to any of `monitoredZones`, warnings first. */
-export function findCandidates(alertIndex: AlertIndex, monitoredZones: readonly ZoneCodes[]): AlertNotification[] {
+/** Returns one candidate for each message that is addressed to any of `monitoredZoneKeys`, warnings first. */
+export function findCandidatesByZoneKeys(
+  alertIndex: AlertIndex,
+  monitoredZoneKeys: readonly string[],
+): AlertNotification[] {
   const zoneKeysByEntry = new Map<IndexEntry, string[]>();
-  for (const zoneKey of new Set(monitoredZones.flatMap(getLocationZoneKeys))) {
+  for (const zoneKey of new Set(monitoredZoneKeys)) {
     for (const entry of alertIndex.get(zoneKey) ?? []) {
       zoneKeysByEntry.set(entry, [...(zoneKeysByEntry.get(entry) ?? []), zoneKey]);
     }
@@ -49,4 +52,8 @@ export function findCandidates(alertIndex: AlertIndex, monitoredZones: readonly 
   return [...zoneKeysByEntry]
     .sort(([first], [second]) => first.sortIndex - second.sortIndex)
     .map(([{alert, recordTemplate}, zoneKeys]) => ({alert, record: {...recordTemplate, zoneKeys: zoneKeys.sort()}}));
+}
+
+export function findCandidates(alertIndex: AlertIndex, monitoredZones: readonly ZoneCodes[]): AlertNotification[] {
+  return findCandidatesByZoneKeys(alertIndex, monitoredZones.flatMap(getLocationZoneKeys));
 }

@@ -52,6 +52,10 @@ function formatBody({alert, record}: AlertNotification, now: number, is24Hour: b
   return joinParts(lines.map(truncateLine), '\n');
 }
 
+export function getCollapseId(alertId: string): string {
+  return `alert-${hashText(alertId)}`;
+}
+
 /** The relay does not know a device's clock setting and omits `is24Hour`. */
 export function createNotificationContent(
   notification: AlertNotification,
@@ -65,7 +69,7 @@ export function createNotificationContent(
     data: createPushData(record),
     channelId: ALERT_CHANNEL_IDS[alert.category],
     isTimeSensitive: alert.category === 'warning',
-    collapseId: `alert-${hashText(alert.id)}`,
+    collapseId: getCollapseId(alert.id),
     deliveryDeadline: isOpenEnded(alert) ? now + OPEN_ENDED_DELIVERY_TIMEOUT_MS : record.endsAt,
   };
 }

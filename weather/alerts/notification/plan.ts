@@ -1,5 +1,11 @@
+import type {Alert} from 'types/alert';
 import type {ZoneCodes} from 'types/location';
-import {type AlertIndex, type AlertNotification, findCandidates} from 'weather/alerts/notification/alertIndex';
+import {
+  type AlertIndex,
+  type AlertNotification,
+  findCandidates,
+  findCandidatesByZoneKeys,
+} from 'weather/alerts/notification/alertIndex';
 import {
   addZoneKeys,
   isAlreadyNotified,
@@ -26,10 +32,13 @@ export interface NotificationPlan {
   hasRecordChanges: boolean;
 }
 
+/** Only the event key identifies a VTEC event or a warning: a new warning can reference the watch that it replaces. */
+function getSameEventReferences(alert: Alert): string[] {
+  return alert.vtec || alert.category === 'warning' ? [] : alert.references;
+}
+
 function isNotificationDue({alert, record}: AlertNotification, records: NotificationRecord[]): boolean {
-  // Only the event key identifies a VTEC event or a warning: a new warning can reference the watch that it replaces.
-  const references = alert.vtec || alert.category === 'warning' ? [] : alert.references;
-  return !isAlreadyNotified(records, record, references);
+  return !isAlreadyNotified(records, record, getSameEventReferences(alert));
 }
 
 /** The service splits one event into messages for different zones. Together they give one notification. */
@@ -61,4 +70,19 @@ export function planNotifications({alertIndex, monitoredZones, records, now}: No
     hasRecordChanges:
       nextRecords.length !== records.length || nextRecords.some((record, index) => record !== records[index]),
   };
+}
+
+/**
+ * Returns what to deliver for a notification that was planned earlier as `plannedRecord`: its message, or the routine
+ * update that has replaced it. Null when the event is over in those zones, or has an escalation that notifies itself.
+ */
+export function findCurrentNotification(
+  alertIndex: AlertIndex,
+  plannedRecord: NotificationRecord,
+): AlertNotification | null {
+  const candidates = findCandidatesByZoneKeys(alertIndex, plannedRecord.zoneKeys);
+  const current =
+    candidates.find(({alert}) => alert.id === plannedRecord.alertId) ??
+    candidates.find(({alert, record}) => isRepetition(record, plannedRecord, getSameEventReferences(alert)));
+  return current ? {alert: current.alert, record: addZoneKeys(current.record, plannedRecord.zoneKeys)} : null;
 }

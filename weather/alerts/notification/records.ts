@@ -6,7 +6,7 @@ import {getEventKey} from 'weather/alerts/eventKey';
 import {getTimeRange, hasTimeOverlap, isOpenEnded} from 'weather/alerts/validity';
 
 /** How long a record outlives its `endsAt`. It must expire, because VTEC event numbers restart each year. */
-const RECORD_RETENTION_MS = 48 * HOUR_MS;
+export const RECORD_RETENTION_MS = 48 * HOUR_MS;
 const MAX_RECORD_COUNT = 200;
 
 /** A message that a device has been notified of, itself or through another message of the same event. */
