@@ -25,7 +25,6 @@ function createPolygons(alert: Alert, colors: MapColors, onPress: () => void): M
   const strokeWidth = alert.severity === 'Extreme' ? 3.5 : 2;
   const zIndex = 2 * getMapPriority(alert);
   const outline = {strokeColor: color, strokeWidth, fillColor: color + FILL_ALPHA_HEX, zIndex};
-  // On iOS, a polygon ignores the color value 0 (`transparent`) and keeps its default fill.
   const casing = {
     strokeColor: colors.casing,
     strokeWidth: strokeWidth + 2,

@@ -41,6 +41,16 @@ export const CENSUS: Host = {
   }),
 };
 
+/** GeoServer reports an invalid request with status 200. */
+export const GEOSERVER: Host = {
+  origin: 'https://opengeo.ncep.noaa.gov',
+  createErrorResponse: ({status, message}) => ({
+    status: status === 400 ? 200 : status,
+    contentType: 'text/xml',
+    body: `<ServiceExceptionReport><ServiceException>${message}</ServiceException></ServiceExceptionReport>`,
+  }),
+};
+
 /** Returns the result of `createResponse`, or the error response of `host` when it throws `HttpError`. */
 export function catchHttpError(host: Host, createResponse: () => FakeResponse): FakeResponse {
   try {

@@ -1,7 +1,7 @@
 import {serveAirQuality} from 'dev/providers/airQuality';
 import {serveAlertById, serveAreaAlerts, servePointAlerts, serveZoneAlerts} from 'dev/providers/alerts/alertQueries';
 import {serveGeocoder} from 'dev/providers/geocoder';
-import {CENSUS, type Host, NWS, OPEN_METEO} from 'dev/providers/hosts';
+import {CENSUS, GEOSERVER, type Host, NWS, OPEN_METEO} from 'dev/providers/hosts';
 import {type FakeRequest, type FakeResponse, HttpError} from 'dev/providers/http';
 import {serveDiscussion} from 'dev/providers/nws/discussion';
 import {serveForecast, serveHourlyForecast} from 'dev/providers/nws/forecast';
@@ -10,6 +10,7 @@ import {serveObservation} from 'dev/providers/nws/observation';
 import {servePoint} from 'dev/providers/nws/points';
 import {serveStations} from 'dev/providers/nws/stations';
 import type {Simulation} from 'dev/providers/simulation';
+import {serveRadarImage, serveRadarTimes} from 'dev/radar/wms';
 
 interface Route {
   host: Host;
@@ -23,6 +24,8 @@ interface Route {
 
 const ACTIVE_ALERTS = {host: NWS, path: /^\/alerts\/active$/};
 const ALERT_FILTERS = ['status', 'message_type', 'event', 'severity', 'urgency', 'certainty'];
+const RADAR_LAYER = {host: GEOSERVER, path: /^\/geoserver\/(?:conus|alaska|hawaii|carib|guam)\/(\w+_bref_qcd)\/ows$/};
+const WMS_PARAMETERS = ['service', 'version', 'request'];
 
 function createGridpointPath(suffix: string): RegExp {
   return new RegExp(`^/gridpoints/([A-Z]{3})/(\\d+),(\\d+)${suffix}$`);
@@ -57,6 +60,13 @@ const ROUTES = {
     parameters: ['address', 'benchmark', 'format'],
     handler: serveGeocoder,
   },
+  radarImage: {
+    ...RADAR_LAYER,
+    requiredParameter: 'bbox',
+    parameters: [...WMS_PARAMETERS, 'layers', 'styles', 'crs', 'width', 'height', 'format', 'transparent', 'time'],
+    handler: serveRadarImage,
+  },
+  radarTimes: {...RADAR_LAYER, parameters: WMS_PARAMETERS, handler: serveRadarTimes},
 } satisfies Record<string, Route>;
 
 export type Endpoint = keyof typeof ROUTES;

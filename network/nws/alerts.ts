@@ -6,10 +6,11 @@ import type {Alert} from 'types/alert';
 import type {Coordinates, ZoneCodes} from 'types/location';
 import {roundCoordinates} from 'utils/coordinates';
 import {parseAlertCollection, parseAlertFeature} from 'weather/alerts/parsing/alertResponse';
+import {POLYGON_WARNING_EVENTS} from 'weather/radar/warnings';
 
 async function fetchActiveAlerts(
   client: AxiosInstance,
-  filter: {point: string} | {zone: string},
+  filter: {point: string} | {zone: string} | {event: string},
   signal?: AbortSignal,
 ): Promise<Alert[]> {
   const body = await requestNws(client, '/alerts/active', {params: {status: 'actual', ...filter}, signal});
@@ -38,6 +39,11 @@ export async function fetchZoneAlerts(
   const codes = zones.flatMap(({forecastZone, county, fireZone}) => [forecastZone, county, fireZone]);
   const uniqueCodes = [...new Set(codes)].filter(code => code !== null);
   return fetchActiveAlerts(client, {zone: uniqueCodes.sort().join(',')}, signal);
+}
+
+/** Requests them nationwide: the service cannot filter by bounds, and the request reveals no location. */
+export function fetchPolygonWarnings(client: AxiosInstance, signal?: AbortSignal): Promise<Alert[]> {
+  return fetchActiveAlerts(client, {event: POLYGON_WARNING_EVENTS.join(',')}, signal);
 }
 
 /** Returns null for a test message and for an unknown `alertId`. The service keeps a message for about 7 days. */

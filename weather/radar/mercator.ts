@@ -53,8 +53,14 @@ export function getMetersPerGroundKm(lat: number): number {
 }
 
 /** Shifts `coordinates` by a multiple of 360° to within 180° of `referenceLon`. */
-export function unwrapCoordinates({lat, lon}: Coordinates, referenceLon: number): Coordinates {
+function unwrapCoordinates({lat, lon}: Coordinates, referenceLon: number): Coordinates {
   return {lat, lon: lon + 360 * Math.round((referenceLon - lon) / 360)};
+}
+
+/** Projects the `vertices` of one shape, which stays in one piece across the antimeridian. */
+export function projectShape(vertices: Coordinates[]): Point[] {
+  const referenceLon = vertices[0]?.lon ?? 0;
+  return vertices.map(vertex => projectCoordinates(unwrapCoordinates(vertex, referenceLon)));
 }
 
 export function getEnclosingExtent(points: Point[]): Extent {

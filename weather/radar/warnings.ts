@@ -4,14 +4,7 @@ import type {MapCamera, Size, Viewport} from 'types/map';
 import {getDistanceKm} from 'utils/coordinates';
 import {getEventKey} from 'weather/alerts/eventKey';
 import {isEmergency} from 'weather/alerts/text/labels';
-import {
-  type Extent,
-  fitCamera,
-  getEnclosingExtent,
-  getVisiblePart,
-  projectCoordinates,
-  unwrapCoordinates,
-} from 'weather/radar/mercator';
+import {fitCamera, getEnclosingExtent, getVisiblePart, projectShape} from 'weather/radar/mercator';
 
 /** The warnings that the weather service issues for a polygon, in ascending order of priority on a map. */
 export const POLYGON_WARNING_EVENTS = [
@@ -49,18 +42,13 @@ function getVertices({polygons}: Alert): Coordinates[] {
   return polygons.flat(2).map(([lon, lat]) => ({lat, lon}));
 }
 
-function getExtent(vertices: Coordinates[]): Extent {
-  const referenceLon = vertices[0]?.lon ?? 0;
-  return getEnclosingExtent(vertices.map(vertex => projectCoordinates(unwrapCoordinates(vertex, referenceLon))));
-}
-
 export function isAlertInViewport(alert: Alert, viewport: Viewport): boolean {
-  return getVisiblePart(getExtent(getVertices(alert)), viewport) !== null;
+  return getVisiblePart(getEnclosingExtent(projectShape(getVertices(alert))), viewport) !== null;
 }
 
 /** Fits the polygons of `alert`, and `marker` unless it is distant, into `size`. `alert` must have a polygon. */
 export function fitCameraToAlert(alert: Alert, marker: Coordinates | null, size: Size): MapCamera {
   const vertices = getVertices(alert);
   const isMarkerNear = marker && vertices.some(vertex => getDistanceKm(vertex, marker) <= MAX_MARKER_DISTANCE_KM);
-  return fitCamera(getExtent(isMarkerNear ? [...vertices, marker] : vertices), size);
+  return fitCamera(getEnclosingExtent(projectShape(isMarkerNear ? [...vertices, marker] : vertices)), size);
 }

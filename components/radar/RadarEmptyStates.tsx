@@ -1,0 +1,69 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {ConditionIcon} from 'components/artwork/ConditionIcon';
+import {Button} from 'components/content/Button';
+import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import {TabScrollView} from 'components/content/Screen';
+import {Skeleton, SkeletonBlock} from 'components/content/Skeleton';
+import {VerticalStack} from 'components/core';
+import type {LocationProps} from 'components/locations/locationProps';
+import {RADAR_CARD_HEIGHT} from 'components/radar/RadarCard';
+import {RadarTopBar, TOP_BAR_MARGIN} from 'components/radar/RadarTopBar';
+import {Typography} from 'components/text';
+import {useRootNavigation} from 'hooks/useRootNavigation';
+import {useServices} from 'hooks/useRuntime';
+
+const NWS_RADAR_URL = 'https://radar.weather.gov';
+
+/** The frame of the Radar tab when there is no map. The location dropdown keeps its position. */
+export function RadarStateFrame({location, children}: PropsWithChildren<Partial<LocationProps>>): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <TabScrollView style={{marginTop: insets.top}} contentContainerStyle={{paddingTop: TOP_BAR_MARGIN}}>
+      {location && <RadarTopBar location={location} />}
+      {children}
+    </TabScrollView>
+  );
+}
+
+export function NoMapState(): ReactNode {
+  const {system} = useServices();
+  return (
+    <EmptyState
+      illustration={<ConditionIcon condition="rain" size={ILLUSTRATION_SIZE} />}
+      badge="map"
+      title="No map in this version"
+      message="This copy of Fairvane was built without a Google Maps key, so it can’t draw the radar.">
+      <Button icon="open-outline" label="Open radar.weather.gov" onPress={() => system.openUrl(NWS_RADAR_URL)} />
+    </EmptyState>
+  );
+}
+
+export function NoRegionState(): ReactNode {
+  const navigation = useRootNavigation();
+  return (
+    <EmptyState
+      illustration={<ConditionIcon condition="ovc" size={ILLUSTRATION_SIZE} />}
+      badge="radio"
+      title="No radar for this location"
+      message="National Weather Service radar doesn’t reach this area, but its alerts do.">
+      <Button variant="outlined" label="See alerts" onPress={() => navigation.navigate('Tabs', {screen: 'Alerts'})} />
+    </EmptyState>
+  );
+}
+
+export function LocatingState(): ReactNode {
+  return (
+    <>
+      <VerticalStack flex={1} justify="center">
+        <Typography color="textSecondary" align="center">
+          Finding your position…
+        </Typography>
+      </VerticalStack>
+      <Skeleton label="the radar">
+        <SkeletonBlock height={RADAR_CARD_HEIGHT} />
+      </Skeleton>
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import {useQuery} from '@tanstack/react-query';
+import {useEffect, useMemo} from 'react';
+
+import {useAlerts} from 'hooks/useAlerts';
+import {useIsOnline} from 'hooks/useDeviceState';
+import {useNow} from 'hooks/useNow';
+import {useRuntime} from 'hooks/useRuntime';
+import {fetchPolygonWarnings} from 'network/nws/alerts';
+import {isFresh} from 'network/queries/cache';
+import type {Alert} from 'types/alert';
+import type {SavedLocation} from 'types/location';
+import {MINUTE_MS} from 'utils/time';
+import {selectActiveAlerts} from 'weather/alerts/activeAlerts';
+import {selectMapWarnings} from 'weather/radar/warnings';
+
+const QUERY_KEY = ['polygonWarnings'];
+/** Longer than the poll interval. */
+const MAX_RESPONSE_AGE_MS = 3 * MINUTE_MS;
+
+export interface MapWarnings {
+  /** The last known warnings, highest priority first. They are complete only when the status is `ready`. */
+  alerts: Alert[];
+  status: 'ready' | 'loading' | 'failed';
+  retry: () => void;
+}
+
+/** Requests the warnings that have a polygon each minute while `isActive`. */
+export function useMapWarnings(location: SavedLocation, isActive: boolean): MapWarnings {
+  const {services, queryClient} = useRuntime();
+  const {active, elsewhere} = useAlerts(location);
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const {data, errorUpdatedAt, dataUpdatedAt, refetch} = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: async ({signal}) => ({
+      data: await fetchPolygonWarnings(services.httpClient, signal),
+      fetchedAt: services.clock.getTime(),
+    }),
+    enabled: false,
+  });
+
+  // Also runs when the minute changes and after a reconnection.
+  useEffect(() => {
+    void (isActive ? refetch({cancelRefetch: false}) : queryClient.cancelQueries({queryKey: QUERY_KEY}));
+  }, [isActive, refetch, queryClient, now, isOnline]);
+
+  const alerts = useMemo(
+    () => selectMapWarnings(data ? selectActiveAlerts(data, now) : [], [...active, ...elsewhere]),
+    [data, now, active, elsewhere],
+  );
+
+  function getStatus(): MapWarnings['status'] {
+    if (!isOnline || errorUpdatedAt > dataUpdatedAt) {
+      return 'failed';
+    }
+    return data && isFresh(data.fetchedAt, now, MAX_RESPONSE_AGE_MS) ? 'ready' : 'loading';
+  }
+
+  return {alerts, status: getStatus(), retry: () => void refetch()};
+}
