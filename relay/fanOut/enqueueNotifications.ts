@@ -1,0 +1,59 @@
+import type {Database} from 'relay/database/connection';
+import {type DeviceGroup, findDeviceGroups, saveRecords} from 'relay/database/notificationRecords';
+import type {SubscriptionId} from 'relay/database/subscriptions';
+import {enqueuePushJobs, type QueueEntry} from 'relay/delivery/queue';
+import {MAX_BATCH_SIZE} from 'relay/gorush/request';
+import type {Platform} from 'relay/pushToken';
+import type {AlertIndex, AlertNotification} from 'weather/alerts/notification/alertIndex';
+import {type NotificationPlan, planNotifications} from 'weather/alerts/notification/plan';
+
+/** The devices that receive an identical push. */
+interface PushGroup extends AlertNotification {
+  platform: Platform;
+  subscriptionIds: SubscriptionId[];
+}
+
+function groupByPush(plans: readonly (DeviceGroup & NotificationPlan)[]): PushGroup[] {
+  const groupsByKey = new Map<string, PushGroup>();
+  for (const {platform, subscriptionIds, notifications} of plans) {
+    for (const {alert, record} of notifications) {
+      const key = [platform, alert.id, ...record.zoneKeys].join(' ');
+      const group = groupsByKey.get(key) ?? {alert, record, platform, subscriptionIds: []};
+      group.subscriptionIds.push(...subscriptionIds);
+      groupsByKey.set(key, group);
+    }
+  }
+  return [...groupsByKey.values()];
+}
+
+function splitIntoJobs({alert, record, platform, subscriptionIds}: PushGroup): QueueEntry[] {
+  return Array.from({length: Math.ceil(subscriptionIds.length / MAX_BATCH_SIZE)}, (_value, index) => {
+    const batchIds = subscriptionIds.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE);
+    const job = {platform, subscriptionIds: batchIds, plannedAlertId: alert.id, record, failureCount: 0};
+    return {job, alert, delayMs: 0};
+  });
+}
+
+/**
+ * Records and queues every notification that is due to the subscriptions `ids`. `database` must be one transaction.
+ * A second call with the same alerts changes nothing.
+ */
+export async function enqueueNotifications(
+  database: Database,
+  ids: readonly SubscriptionId[],
+  getAlertIndex: () => AlertIndex,
+): Promise<void> {
+  if (ids.length === 0) {
+    return;
+  }
+  const groups = await findDeviceGroups(database, ids);
+  const alertIndex = getAlertIndex();
+  const now = Date.now();
+  const plans = groups.map(group => ({
+    ...group,
+    ...planNotifications({alertIndex, monitoredZones: group.zones, records: group.records, now}),
+  }));
+  const changedGroups = plans.filter(({hasRecordChanges}) => hasRecordChanges);
+  await saveRecords(database, changedGroups);
+  await enqueuePushJobs(database, groupByPush(plans).flatMap(splitIntoJobs));
+}
