@@ -11,7 +11,7 @@ import {createStubClient} from 'tests/support/stubClient';
 
 /**
  * The arguments of `createRecordedDevice`. `setPath` is the directory or bundle that has the responses, and `time` is
- * when they were recorded. `alertsPath` is an alert list of any extent, or a bundle. To test alerts elsewhere, add
+ * when they were recorded. `alertsPath` is a statewide or nationwide alert list. To test alerts elsewhere, add
  * `coordinates` and `zones` (`{forecastZone, county, fireZone}`), which replace those of the recorded point.
  */
 export const RECORDED_PLACES = {
@@ -19,13 +19,11 @@ export const RECORDED_PLACES = {
   phoenix: {
     name: 'Phoenix, AZ',
     setPath: 'nws/bundles-2026-10-09/phoenix-az.json',
-    alertsPath: 'nws/bundles-2026-10-09/phoenix-az.json',
     time: '2026-10-09T02:39:04Z',
   },
   utqiagvik: {
     name: 'Utqiagvik, AK',
     setPath: 'nws/bundles-2026-10-09/utqiagvik-ak.json',
-    alertsPath: 'nws/bundles-2026-10-09/utqiagvik-ak.json',
     time: '2026-10-09T02:39:05Z',
   },
   cedarRapids: {
@@ -42,9 +40,15 @@ function readBody({setPath, time}, endpoint, namePart = '') {
   return response?.name.endsWith('.json') ? readRecording(response.name, Date.parse(time)) : response?.body;
 }
 
-function readAlertFeatures({alertsPath, time}) {
-  const recording = alertsPath ? readRecording(alertsPath, Date.parse(time)) : {features: []};
-  return (recording.responses?.alerts.body ?? recording).features;
+/** A bundle's own alert list is a `?point=` response already, and was trimmed of its zones. */
+function createAlertHandlers({setPath, alertsPath, time, coordinates, zones}) {
+  const bundleFeatures = setPath.endsWith('.json') ? readRecording(setPath).responses.alerts.body.features : [];
+  const features = alertsPath ? readRecording(alertsPath, Date.parse(time)).features : bundleFeatures;
+  return {
+    pointAlerts: () => ({features: alertsPath ? filterByPoint(features, coordinates, zones) : features}),
+    zoneAlerts: url => ({features: filterByZoneCodes(features, url.searchParams.get('zone').split(','))}),
+    alertById: url => features.find(({properties}) => url.pathname.endsWith(`/${properties.id}`)),
+  };
 }
 
 function readRecordedPosition({setPath}) {
@@ -62,8 +66,7 @@ function serializeWithWholeHours(body) {
 
 /** Returns a function for each endpoint, from the request URL to the response body. */
 function createHandlers(place) {
-  const {coordinates, zones} = place;
-  const alertFeatures = readAlertFeatures(place);
+  const {zones} = place;
   return {
     points: () => ({properties: {...readBody(place, 'point').properties, ...zones, fireWeatherZone: zones.fireZone}}),
     forecast: url => (url.searchParams.has('units') ? undefined : readBody(place, 'forecast')),
@@ -76,9 +79,7 @@ function createHandlers(place) {
     },
     discussion: () => readBody(place, 'discussion'),
     airQuality: () => readBody(place, 'airQuality'),
-    pointAlerts: () => ({features: filterByPoint(alertFeatures, coordinates, zones)}),
-    zoneAlerts: url => ({features: filterByZoneCodes(alertFeatures, url.searchParams.get('zone').split(','))}),
-    alertById: url => alertFeatures.find(({properties}) => url.pathname.endsWith(`/${properties.id}`)),
+    ...createAlertHandlers(place),
   };
 }
 
