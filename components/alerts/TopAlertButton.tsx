@@ -30,7 +30,7 @@ export function TopAlertButton({location, alerts: {active}}: LocationAlertsProps
   const summary = joinParts([formatAlertTiming(alert, now, timeFormat), formatCount(active.length, 'active alert')]);
   return (
     <TouchableCard
-      aria-label={`${title}, ${spellOutUnits(summary)}`}
+      aria-label={joinParts([title, spellOutUnits(summary), isEmergency(alert) && EMERGENCY_MESSAGE], ', ')}
       onPress={showAlertList}
       style={[styles.card, {backgroundColor: background, borderColor: isEmergency(alert) ? color : background}]}>
       <HorizontalStack gap={12}>

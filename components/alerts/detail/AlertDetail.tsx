@@ -9,7 +9,7 @@ import {UnavailableCheckNotice} from 'components/alerts/UnavailableCheckNotice';
 import {Notice} from 'components/content/Notice';
 import {DetailScrollView} from 'components/content/Screen';
 import {Section} from 'components/content/Section';
-import type {AlertsResult} from 'hooks/useAlerts';
+import {type AlertsResult, isCheckUnavailable} from 'hooks/useAlerts';
 import {useServices} from 'hooks/useRuntime';
 import {useTimeFormat} from 'hooks/useTimeFormat';
 import {useTheme} from 'theme';
@@ -22,12 +22,13 @@ import type {TrackedAlert, TrackingStatus} from 'weather/alerts/tracking';
 /** The scroll offset at which the top bar covers the title and repeats it. */
 const TITLE_OFFSET = 40;
 
-const INACTIVE_MESSAGES: Record<TrackingStatus, string | null> = {
-  inEffect: null,
-  untracked: null,
-  ended: 'This alert has ended.',
-  withdrawn: 'This alert is no longer in effect.',
-};
+/** Returns null while the alert is in effect. */
+function getInactiveMessage(status: TrackingStatus, areUpdatesUnavailable: boolean): string | null {
+  if (status === 'ended') {
+    return areUpdatesUnavailable ? 'This alert was due to end, but may have been extended.' : 'This alert has ended.';
+  }
+  return status === 'withdrawn' ? 'This alert is no longer in effect.' : null;
+}
 
 interface AlertDetailProps {
   trackedAlert: TrackedAlert;
@@ -40,10 +41,10 @@ export function AlertDetail({trackedAlert: {alert, status}, location, locationAl
   const {system, clock} = useServices();
   const timeFormat = useTimeFormat(location);
   const [isTitleCovered, setIsTitleCovered] = useState(false);
-  const inactiveMessage = INACTIVE_MESSAGES[status];
+  const inactiveMessage = getInactiveMessage(status, location !== undefined && isCheckUnavailable(locationAlerts));
   const isInactive = inactiveMessage !== null;
   const appearance: AlertAppearance = isInactive
-    ? {background: colors.inverse, foreground: colors.onInverse, icon: 'time', label: 'Past alert'}
+    ? {background: colors.inverse, foreground: colors.onInverse, icon: 'time', label: 'Earlier alert'}
     : getAlertAppearance(alert);
   const barLabel = isTitleCovered && !isInactive ? getAlertTitle(alert) : appearance.label;
 

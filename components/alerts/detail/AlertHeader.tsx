@@ -14,6 +14,8 @@ import {EMERGENCY_MESSAGE, getAlertTitle, isEmergency} from 'weather/alerts/text
 import {formatThreats} from 'weather/alerts/text/threats';
 import {formatAlertTiming, formatTimeRemaining} from 'weather/alerts/text/timing';
 
+const OVERSCROLL_HEIGHT = 1000;
+
 interface AlertChipsProps {
   alert: Alert;
   timeFormat: TimeFormat;
@@ -84,7 +86,7 @@ export function AlertHeader({alert, timeFormat, colors, inactiveMessage}: AlertH
 const styles = StyleSheet.create({
   container: {marginHorizontal: -SCREEN_MARGIN},
   /** Continues the color in the area that a bounce reveals. */
-  overscroll: {position: 'absolute', bottom: '100%', left: 0, right: 0, height: 1000},
+  overscroll: {position: 'absolute', top: -OVERSCROLL_HEIGHT, left: 0, right: 0, height: OVERSCROLL_HEIGHT},
   content: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN},
   messageBar: {paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12},
 });
