@@ -1,9 +1,10 @@
 import {type ReactNode, useState} from 'react';
-import {type Control, type FieldPathByValue, type FieldValues, useController} from 'react-hook-form';
+import {type FieldValues, useController} from 'react-hook-form';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 
 import {IconButton} from 'components/content/IconButton';
 import {HorizontalStack, Icon, type IconName, VerticalStack} from 'components/core';
+import type {FieldProps} from 'components/form/fieldProps';
 import {Typography} from 'components/text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {BUTTON_RADIUS, type ColorName, getMaxFontScale, TEXT_STYLES, useTheme} from 'theme';
@@ -11,14 +12,10 @@ import {BUTTON_RADIUS, type ColorName, getMaxFontScale, TEXT_STYLES, useTheme} f
 // A line height misaligns the text of a single-line input on iOS.
 const {fontFamily, fontSize} = TEXT_STYLES.body;
 
-interface TextFieldProps<Values extends FieldValues> extends Omit<
-  TextInputProps,
-  'value' | 'onChangeText' | 'onFocus' | 'onBlur' | 'style'
-> {
-  control: Control<Values>;
-  name: FieldPathByValue<Values, string>;
-  label: string;
-  /** Takes the place of the visible label. Screen readers still read `label`. */
+type InputProps = Omit<TextInputProps, 'value' | 'onChangeText' | 'onFocus' | 'onBlur' | 'style'>;
+
+interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values, string>, InputProps {
+  /** Replaces the visible label. Screen readers still read `label`. */
   icon?: IconName;
 }
 

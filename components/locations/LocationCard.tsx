@@ -2,7 +2,6 @@ import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import {Button} from 'components/content/Button';
 import {Card} from 'components/content/Card';
 import {CardBoundary} from 'components/content/CardBoundary';
 import {IconButton} from 'components/content/IconButton';
@@ -15,8 +14,8 @@ import {LocationWeather} from 'components/locations/LocationWeather';
 import {Typography} from 'components/text';
 import {useLocationProblem} from 'hooks/useLocationProblem';
 import {useMonitoring} from 'hooks/useMonitoring';
-import {useGrantPositionAction, useHasPositionPermission} from 'hooks/usePosition';
-import {useServices} from 'hooks/useRuntime';
+import {useUnblockNotificationsAction} from 'hooks/useNotificationPermissions';
+import {useHasPositionPermission} from 'hooks/usePosition';
 import {CARD_PADDING, MIN_TOUCH_SIZE} from 'theme';
 
 function MonitoringToggle({location}: LocationProps): ReactNode {
@@ -32,23 +31,19 @@ function MonitoringToggle({location}: LocationProps): ReactNode {
 }
 
 function BlockedAlertsNotice({location}: LocationProps): ReactNode {
-  const {system} = useServices();
+  const unblockAction = useUnblockNotificationsAction();
   return (
     useMonitoring(location).isBlocked && (
       <View style={styles.notice}>
         <Notice
           tone="danger"
           icon="notifications-off-outline"
-          message="Alerts cannot be delivered. Notifications are off."
-          action={{label: 'Open Settings', onPress: system.openSettings}}
+          message="Alerts cannot be delivered while notifications are off."
+          action={unblockAction}
         />
       </View>
     )
   );
-}
-
-function GrantPositionButton(): ReactNode {
-  return <Button variant="text" style={{flexShrink: 1}} {...useGrantPositionAction()} />;
 }
 
 interface LocationCardProps extends LocationProps {
@@ -69,7 +64,7 @@ export const LocationCard = memo(function LocationCard({location, onOpenMenu}: L
       </CardBoundary>
       <HorizontalStack style={styles.controls}>
         <HorizontalStack flex={1} gap={12}>
-          {lacksPermission ? <GrantPositionButton /> : <MonitoringToggle location={location} />}
+          <MonitoringToggle location={location} />
         </HorizontalStack>
         <IconButton
           icon="ellipsis-horizontal"

@@ -1,9 +1,11 @@
 import type {ReactNode} from 'react';
 
+import {Button} from 'components/content/Button';
 import {HorizontalStack, Icon, VerticalStack} from 'components/core';
 import type {LocationProps} from 'components/locations/locationProps';
 import {Typography} from 'components/text';
 import type {LocationProblem} from 'hooks/useLocationProblem';
+import {useGrantPositionAction} from 'hooks/usePosition';
 import {CARD_PADDING, useTheme} from 'theme';
 
 const MESSAGES: Record<LocationProblem, string> = {
@@ -19,8 +21,9 @@ interface LocationProblemSummaryProps extends LocationProps {
 /** The upper part of a card that has no weather to show. */
 export function LocationProblemSummary({location, problem}: LocationProblemSummaryProps): ReactNode {
   const {colors} = useTheme();
+  const grantAction = useGrantPositionAction();
   return (
-    <VerticalStack accessible gap={4} style={{backgroundColor: colors.primaryBackground, padding: CARD_PADDING}}>
+    <VerticalStack gap={4} style={{backgroundColor: colors.primaryBackground, padding: CARD_PADDING}}>
       <HorizontalStack gap={6}>
         {location.isCurrent && <Icon name="navigate-outline" size={15} />}
         <Typography variant="heading">{location.name}</Typography>
@@ -28,6 +31,7 @@ export function LocationProblemSummary({location, problem}: LocationProblemSumma
       <Typography variant="small" color="textSecondary">
         {MESSAGES[problem]}
       </Typography>
+      {problem === 'noLocation' && <Button style={{marginTop: 8}} {...grantAction} />}
     </VerticalStack>
   );
 }

@@ -16,7 +16,7 @@ export function Credits(): ReactNode {
           <LinkRow
             icon="map-outline"
             title="Google Maps"
-            subtitle="The map under the radar, with its own legal notices"
+            subtitle="Base maps, with their own legal notices"
             url="https://www.google.com/help/legalnotices_maps/"
           />
           <LinkRow

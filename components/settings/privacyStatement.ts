@@ -68,7 +68,7 @@ export const RECIPIENT_TOPICS: PrivacyTopic[] = [
     icon: 'map-outline',
     title: 'Google Maps',
     paragraphs: [
-      'Google’s map software draws the map under the radar. Google receives the area you view, which starts centered on your location. It can also collect your device model, an identifier of its own, crash reports and how you move the map.',
+      'Google’s map software draws the maps on Radar and in an alert’s details. Google receives the area you view, which starts at your location. It can also collect your device model, an identifier of its own, crash reports and how you move the map.',
     ],
   },
   {

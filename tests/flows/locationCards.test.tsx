@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {getCard, getHomeTitle, listRequestUrls, openLocations} from 'tests/support/locationActions';
+import {getCard, getHomeTitle, listRequestUrls, monitorLocation, openLocations} from 'tests/support/locationActions';
 import {advanceClock, advanceTimers, createDevice, renderApp, renderScenario, resumeApp} from 'tests/support/renderApp';
-import {openTab, pressControl, pullToRefresh, toggleSwitch} from 'tests/support/userActions';
+import {openTab, pressControl, pullToRefresh} from 'tests/support/userActions';
 
 const OPEN_SETTINGS_CALL = {name: 'openSettings'};
 
@@ -65,7 +65,7 @@ describe('content', () => {
     const device = await openLocations();
     device.notifications.promptResult = 'denied';
 
-    await toggleSwitch('Monitor alerts for Denver, CO', true);
+    await monitorLocation('Denver, CO');
     await pressControl('Open Settings');
 
     expect(screen.getByText(/^Alerts cannot be delivered/)).toBeOnTheScreen();

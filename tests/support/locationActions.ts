@@ -52,6 +52,12 @@ export async function deleteLocation(locationName) {
   await pressControl('Delete location');
 }
 
+/** Testing Library finds no switch by role on the Android preset. */
+export async function monitorLocation(locationName) {
+  await fireEvent(screen.getByLabelText(`Monitor alerts for ${locationName}`), 'valueChange', true);
+  await flushUpdates();
+}
+
 /** Returns the names on the Locations screen, from the top. */
 export function listCardNames() {
   return screen
