@@ -59,5 +59,6 @@ export function useBriefingPreview(
     {period, location, timeZone, forecast: snapshot?.data, grid, tempUnit},
     deliveryTime,
   );
-  return {...content, deliveryTime, status: content.forecastPeriod ? 'ready' : statusWithoutData, retry};
+  const statusWithoutText = isOutsideCoverage(location) ? 'noForecast' : statusWithoutData;
+  return {...content, deliveryTime, status: content.forecastPeriod ? 'ready' : statusWithoutText, retry};
 }

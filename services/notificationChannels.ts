@@ -2,7 +2,7 @@ import {ALERT_CHANNEL_IDS} from 'weather/alerts/notification/content';
 
 export const BRIEFING_CHANNEL_ID = 'briefings';
 
-export interface NotificationChannel {
+interface NotificationChannel {
   id: string;
   /** Shown in the system settings. */
   name: string;

@@ -26,7 +26,7 @@ export interface WeeklyTrigger extends TimeOfDay {
   weekday: number;
 }
 
-export interface DisplayedNotification {
+interface DisplayedNotification {
   /** The `id` of a local notification, or the collapse id of a push. */
   id: string;
   /** Android does not keep the data of a push that it displayed while the app was in the background. */

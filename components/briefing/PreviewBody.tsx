@@ -5,7 +5,11 @@ import {Skeleton, SkeletonBlock} from 'components/content/Skeleton';
 import {HorizontalStack, Icon, VerticalStack} from 'components/core';
 import {Typography} from 'components/text';
 import type {BriefingPreview} from 'hooks/useBriefings';
+import {useIsLargeText} from 'theme';
 import {spellOutUnits} from 'utils/text';
+
+/** Below this, "Thunderstorms" does not fit beside the icon. */
+const MIN_SCREEN_WIDTH_FOR_ROW = 200;
 
 interface PreviewBodyProps extends PropsWithChildren {
   preview: BriefingPreview;
@@ -15,8 +19,9 @@ interface PreviewBodyProps extends PropsWithChildren {
 /** The next text of a briefing beside its condition. `children` appear above the text. */
 export function PreviewBody({preview, iconSize, children}: PreviewBodyProps): ReactNode {
   const {status, body, forecastPeriod} = preview;
+  const Stack = useIsLargeText(MIN_SCREEN_WIDTH_FOR_ROW) ? VerticalStack : HorizontalStack;
   return (
-    <HorizontalStack gap={10}>
+    <Stack gap={10}>
       <VerticalStack align="center" justify="center" style={{width: iconSize, height: iconSize}}>
         {forecastPeriod ? (
           <ConditionIcon condition={forecastPeriod.condition} isDaytime={forecastPeriod.isDaytime} size={iconSize} />
@@ -24,7 +29,7 @@ export function PreviewBody({preview, iconSize, children}: PreviewBodyProps): Re
           <Icon name="partly-sunny-outline" size={iconSize * 0.75} color="textSecondary" />
         )}
       </VerticalStack>
-      <VerticalStack flex={1}>
+      <VerticalStack style={{flexGrow: 1, flexShrink: 1}}>
         {children}
         {status === 'loading' ? (
           <Skeleton label="the preview" style={{paddingVertical: 4}}>
@@ -36,6 +41,6 @@ export function PreviewBody({preview, iconSize, children}: PreviewBodyProps): Re
           </Typography>
         )}
       </VerticalStack>
-    </HorizontalStack>
+    </Stack>
   );
 }

@@ -14,12 +14,12 @@ interface TimeOfDayTextProps {
 export function TimeOfDayText({text, color}: TimeOfDayTextProps): ReactNode {
   const [digits, meridiem] = text.split(' ');
   return (
-    <HorizontalStack gap={4} align="baseline">
-      <Typography variant="numeral" color={color} style={{flexShrink: 0}}>
+    <HorizontalStack align="baseline" wrap style={{columnGap: 4}}>
+      <Typography variant="numeral" color={color}>
         {digits}
       </Typography>
       {meridiem !== undefined && (
-        <Typography weight="bold" color={color} style={{flexShrink: 0}}>
+        <Typography weight="bold" color={color}>
           {meridiem}
         </Typography>
       )}

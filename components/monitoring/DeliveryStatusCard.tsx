@@ -11,15 +11,25 @@ import {useClockValue} from 'hooks/useNow';
 import {useServices} from 'hooks/useRuntime';
 import {formatAge} from 'utils/timeFormat';
 
-const DESCRIPTIONS: Record<MonitoringStatus, {icon: IconName; title: string; message: string}> = {
+interface StatusDescription {
+  icon: IconName;
+  title: string;
+  /** Without it, the age of the last check appears. */
+  subtitle?: string;
+  message: string;
+}
+
+const DESCRIPTIONS: Record<MonitoringStatus, StatusDescription> = {
   off: {
     icon: 'notifications-outline',
     title: 'No location is monitored',
+    subtitle: 'Alerts appear only inside the app',
     message: 'Turn on a location below to be notified of its warnings, watches and advisories.',
   },
   blocked: {
     icon: 'notifications-off',
     title: 'Alerts cannot be delivered',
+    subtitle: 'Notifications are off',
     message: 'Your phone is not showing warnings from Fairvane. Allow its notifications to get them.',
   },
   unresolved: {
@@ -53,15 +63,10 @@ export function DeliveryStatusCard(): ReactNode {
   const checkText = useClockValue(now =>
     checkedAt === null ? 'Not checked yet' : `Last checked ${formatAge(checkedAt, now)}`,
   );
-  const {icon, title, message} = DESCRIPTIONS[status];
+  const {icon, title, subtitle = checkText, message} = DESCRIPTIONS[status];
   return (
     <Card>
-      <IconHeading
-        icon={icon}
-        title={title}
-        subtitle={status === 'relay' || status === 'local' ? checkText : undefined}
-        tone={status === 'blocked' ? 'danger' : 'primary'}
-      />
+      <IconHeading icon={icon} title={title} subtitle={subtitle} tone={status === 'blocked' ? 'danger' : 'primary'} />
       <Typography variant="small">
         {status === 'local' && hasRelay && 'The alert relay is unavailable right now. '}
         {message}

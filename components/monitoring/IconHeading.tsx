@@ -9,7 +9,7 @@ const CIRCLE_SIZE = 44;
 interface IconHeadingProps {
   icon: IconName;
   title: string;
-  subtitle?: string;
+  subtitle: string;
   tone?: 'primary' | 'danger';
 }
 
@@ -28,11 +28,9 @@ export function IconHeading({icon, title, subtitle, tone = 'primary'}: IconHeadi
         <Typography role="heading" weight="black">
           {title}
         </Typography>
-        {subtitle !== undefined && (
-          <Typography variant="small" color="textSecondary">
-            {subtitle}
-          </Typography>
-        )}
+        <Typography variant="small" color="textSecondary">
+          {subtitle}
+        </Typography>
       </VerticalStack>
     </HorizontalStack>
   );

@@ -6,12 +6,14 @@ import {LIMIT_MESSAGE} from 'components/briefing/briefingText';
 import {DeliveryNotice} from 'components/briefing/DeliveryNotice';
 import {Button} from 'components/content/Button';
 import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import {IconButton} from 'components/content/IconButton';
 import {Notice} from 'components/content/Notice';
 import {TabScreen, TabScrollView} from 'components/content/Screen';
 import {LocationProblemState} from 'components/locations/LocationProblemState';
 import {useBriefings, useDefaultBriefingLocation} from 'hooks/useBriefings';
 import {useLocationProblem} from 'hooks/useLocationProblem';
 import {useRootNavigation} from 'hooks/useRootNavigation';
+import {useIsLargeText} from 'theme';
 import {MAX_BRIEFINGS} from 'types/briefing';
 
 interface NoBriefingsStateProps {
@@ -37,25 +39,25 @@ function NoBriefingsState({onAdd}: NoBriefingsStateProps): ReactNode {
 export function BriefingScreen(): ReactNode {
   const navigation = useRootNavigation();
   const briefings = useBriefings();
+  // The header does not scroll, and with large text it has room only for its title and an icon.
+  const isLargeText = useIsLargeText();
   const isAtLimit = briefings.length >= MAX_BRIEFINGS;
 
   function openEditor(briefingId?: string): void {
     navigation.navigate('BriefingEditor', {briefingId});
   }
 
+  const addProps = {'aria-label': 'Add a briefing', label: 'Add', disabled: isAtLimit, onPress: openEditor};
   return (
     <TabScreen
       title="Briefing"
-      subtitle="The day’s weather, when you want it"
+      subtitle={isLargeText ? undefined : 'The day’s weather, when you want it'}
       action={
-        <Button
-          variant="pill"
-          icon="add"
-          label="Add"
-          aria-label="Add a briefing"
-          disabled={isAtLimit}
-          onPress={openEditor}
-        />
+        isLargeText ? (
+          <IconButton icon="add-circle" size={44} {...addProps} />
+        ) : (
+          <Button variant="pill" icon="add" {...addProps} />
+        )
       }>
       <TabScrollView>
         {briefings.length === 0 && <NoBriefingsState onAdd={openEditor} />}

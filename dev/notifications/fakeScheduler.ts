@@ -4,7 +4,7 @@ import {startWeeklyTrigger} from 'dev/notifications/fakeWeeklyTriggers';
 import type {Clock, PermissionStatus, Unsubscribe} from 'services/deviceServices';
 import type {LocalNotification, NotificationPermissions, NotificationScheduler} from 'services/notificationScheduler';
 
-export interface DeliveredNotification extends LocalNotification {
+interface DeliveredNotification extends LocalNotification {
   origin: 'local' | 'foregroundPush' | 'backgroundPush';
   /** Epoch milliseconds. */
   deliveredAt: number;

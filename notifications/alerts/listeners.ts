@@ -10,7 +10,7 @@ function getMonitoringKey(locations: SavedLocation[]): string {
   return JSON.stringify([locations.filter(location => location.monitorAlerts).length, getMonitoredZones(locations)]);
 }
 
-/** Handles foreground pushes, and updates alert delivery when the monitored locations, their zones or the token change. */
+/** Handles foreground pushes, and updates alert delivery after a change of the monitored zones or the token. */
 export function addDeliveryListeners(runtime: Runtime): Unsubscribe {
   const {services, storage} = runtime;
   const unsubscribers = [

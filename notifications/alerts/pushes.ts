@@ -31,7 +31,7 @@ export async function handleForegroundPush(runtime: Runtime, data: unknown): Pro
   });
 }
 
-/** Records the pushes that the system displayed without running the app. Resolves to the ids of all that it displays. */
+/** Records the pushes that arrived in the background. Resolves to the ids of all displayed notifications. */
 export async function recordDisplayedPushes(runtime: Runtime): Promise<Set<string>> {
   const displayedIds = new Set<string>();
   await tryOperation('getDisplayed', async () => {

@@ -1,3 +1,5 @@
+import type {Page} from '@playwright/test';
+
 import type {ScenarioName} from 'dev/scenarios/scenarios';
 import {openTab, pressControl, type Shot, type Step} from 'scripts/screenshots/shot';
 
@@ -16,6 +18,11 @@ function createBriefingShot(
 
 function createMonitoringShot(name: string, scenario: ScenarioName, expectedText: string): Shot {
   return {name: `monitoring-${name}`, scenario, steps: OPEN_ALERT_NOTIFICATIONS, expectedText};
+}
+
+async function scrollToOffer(page: Page): Promise<void> {
+  await page.getByLabel(/^Station: /).waitFor();
+  await page.getByText('Know when weather').evaluate(element => element.scrollIntoView({block: 'center'}));
 }
 
 const OVERLAY_SHOTS = [
@@ -38,7 +45,7 @@ const OVERLAY_SHOTS = [
 export const NOTIFICATION_SHOTS: Shot[] = [
   createBriefingShot('list', 'briefings', /^Tonight: /),
   createBriefingShot('empty', 'fair', 'No briefings yet'),
-  createBriefingShot('no-location', 'permission-revoked', 'The day’s weather'),
+  createBriefingShot('no-location', 'permission-revoked', 'Add a briefing'),
   createBriefingShot('limit', 'briefings-limit', /^Tonight: /),
   createBriefingShot('denied', 'briefings-denied', 'Briefings cannot be delivered'),
   createBriefingShot('inexact', 'briefings-inexact', 'up to an hour late'),
@@ -54,14 +61,5 @@ export const NOTIFICATION_SHOTS: Shot[] = [
   createMonitoringShot('blocked', 'monitoring-blocked', 'Your phone is not showing warnings'),
   createMonitoringShot('no-position', 'monitoring-no-position', 'Needs location access'),
   {name: 'monitoring-blocked-home', scenario: 'monitoring-blocked', expectedText: /^Station: /, keepsViewport: true},
-  {
-    name: 'monitoring-offer',
-    scenario: 'fair',
-    steps: [
-      page => page.getByLabel(/^Station: /).scrollIntoViewIfNeeded(),
-      page => page.getByText('Know when').scrollIntoViewIfNeeded(),
-    ],
-    expectedText: 'Notify me',
-    keepsViewport: true,
-  },
+  {name: 'monitoring-offer', scenario: 'fair', steps: [scrollToOffer], expectedText: 'Notify me', keepsViewport: true},
 ];
