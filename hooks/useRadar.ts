@@ -38,7 +38,7 @@ export function useRadar(viewport: Viewport, isActive: boolean): Radar {
   return radar;
 }
 
-export interface SelectedFrame {
+interface SelectedFrame {
   /** Undefined while no frame is loaded. */
   frame: RadarFrame | undefined;
   index: number;

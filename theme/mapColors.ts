@@ -6,7 +6,7 @@ const LIGHT_MAP_COLORS = {
   land: '#EDF0F5',
   water: '#C9DAEE',
   road: '#FFFFFF',
-  minorBorder: '#D5DBE5',
+  minorBorder: '#CDD4E0',
   majorBorder: '#94A1B8',
   label: '#4D5A70',
   warning: ALERT_COLORS.warning.background,
@@ -20,11 +20,11 @@ const LIGHT_MAP_COLORS = {
 export type MapColors = typeof LIGHT_MAP_COLORS;
 
 const DARK_MAP_COLORS: MapColors = {
-  land: '#1B2638',
-  water: '#0A1220',
-  road: '#303E56',
-  minorBorder: '#2B3950',
-  majorBorder: '#5F7090',
+  land: '#2B364A',
+  water: '#0E182A',
+  road: '#47556F',
+  minorBorder: '#414F68',
+  majorBorder: '#7888A6',
   label: '#B9C4D6',
   warning: '#FF6B61',
   emergency: '#FF8AD8',

@@ -51,7 +51,7 @@ function RadarCardContent({radar, location, onRecenter}: RadarCardProps): ReactN
     return (
       <RadarProblem
         title="No radar here"
-        message="This part of the map is outside US radar coverage."
+        message="US radar doesn’t cover this area."
         action={{label: 'Go back', onPress: onRecenter}}
       />
     );

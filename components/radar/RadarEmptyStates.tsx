@@ -5,12 +5,8 @@ import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {Button} from 'components/content/Button';
 import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
 import {TabScrollView} from 'components/content/Screen';
-import {Skeleton, SkeletonBlock} from 'components/content/Skeleton';
-import {VerticalStack} from 'components/core';
 import type {LocationProps} from 'components/locations/locationProps';
-import {RADAR_CARD_HEIGHT} from 'components/radar/RadarCard';
 import {RadarTopBar, TOP_BAR_MARGIN} from 'components/radar/RadarTopBar';
-import {Typography} from 'components/text';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import {useServices} from 'hooks/useRuntime';
 
@@ -47,7 +43,7 @@ export function NoRegionState(): ReactNode {
       illustration={<ConditionIcon condition="ovc" size={ILLUSTRATION_SIZE} />}
       badge="radio"
       title="No radar for this location"
-      message="National Weather Service radar doesn’t reach this area, but its alerts do.">
+      message="The National Weather Service has no radar images of this area.">
       <Button variant="outlined" label="See alerts" onPress={() => navigation.navigate('Tabs', {screen: 'Alerts'})} />
     </EmptyState>
   );
@@ -55,15 +51,11 @@ export function NoRegionState(): ReactNode {
 
 export function LocatingState(): ReactNode {
   return (
-    <>
-      <VerticalStack flex={1} justify="center">
-        <Typography color="textSecondary" align="center">
-          Finding your position…
-        </Typography>
-      </VerticalStack>
-      <Skeleton label="the radar">
-        <SkeletonBlock height={RADAR_CARD_HEIGHT} />
-      </Skeleton>
-    </>
+    <EmptyState
+      illustration={<ConditionIcon condition="rain_showers" size={ILLUSTRATION_SIZE} />}
+      badge="locate"
+      title="Finding your position…"
+      message="The radar opens as soon as your phone knows where you are."
+    />
   );
 }

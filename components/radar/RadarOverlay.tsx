@@ -6,7 +6,7 @@ import type {MapOverlayProps} from 'services/mapView';
 import {unprojectExtent} from 'weather/radar/mercator';
 
 /** The map's labels lie below the overlay. */
-const ECHO_OPACITY = 0.75;
+const ECHO_OPACITY = 0.7;
 
 interface RadarOverlayProps extends RadarProps {
   Overlay: ComponentType<MapOverlayProps>;

@@ -83,7 +83,9 @@ function WarningList({
       )}
       {status === 'loading' && <Typography color="textSecondary">Checking for warnings…</Typography>}
       {status === 'ready' && alerts.length === 0 && (
-        <Typography>No storm or flood warning is outlined here. The Alerts tab lists every kind of alert.</Typography>
+        <Typography>
+          None is outlined here. Warnings for whole counties, such as for winter storms, are on the Alerts tab.
+        </Typography>
       )}
       <DividedRows>
         {[...localAlerts, ...otherAlerts].map(alert => (

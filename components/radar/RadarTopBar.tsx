@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {HorizontalStack, Icon} from 'components/core';
 import {LocationDropdown} from 'components/locations/LocationDropdown';
 import type {LocationProps} from 'components/locations/locationProps';
-import {useFloatingStyle} from 'components/radar/useFloatingStyle';
+import {CAPSULE_MAX_FONT_SCALE, useFloatingStyle} from 'components/radar/useFloatingStyle';
 import {Typography} from 'components/text';
 
 /** The distance from the status bar. */
@@ -17,7 +17,7 @@ export function RadarTopBar({location, children}: PropsWithChildren<LocationProp
     <HorizontalStack gap={8} style={styles.bar}>
       <LocationDropdown location={location} style={[floatingStyle, styles.dropdown]}>
         <HorizontalStack gap={6}>
-          <Typography weight="black" numberOfLines={1}>
+          <Typography weight="black" maxFontSizeMultiplier={CAPSULE_MAX_FONT_SCALE} numberOfLines={1}>
             {location.name}
           </Typography>
           <Icon name="chevron-down" size={16} />

@@ -50,7 +50,8 @@ export function RadarView({location, coordinates}: RadarViewProps): ReactNode {
   const warnings = useMapWarnings(location, isActive);
   const drawnArea = {...viewport, width: DRAWN_AREA_SCALE * viewport.width, height: DRAWN_AREA_SCALE * viewport.height};
   const drawnAlerts = warnings.alerts.filter(alert => isAlertInViewport(alert, drawnArea));
-  const visibleWarnings = {...warnings, alerts: drawnAlerts.filter(alert => isAlertInViewport(alert, viewport))};
+  const uncoveredArea = {...viewport, height: size.height - padding.top - padding.bottom};
+  const visibleWarnings = {...warnings, alerts: drawnAlerts.filter(alert => isAlertInViewport(alert, uncoveredArea))};
 
   const openSummary = (): void => setIsSummaryOpen(true);
   const closeSummary = (): void => setIsSummaryOpen(false);

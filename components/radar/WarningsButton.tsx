@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 
 import {HorizontalStack, Icon, type IconName, Touchable} from 'components/core';
-import {useFloatingStyle} from 'components/radar/useFloatingStyle';
+import {CAPSULE_MAX_FONT_SCALE, useFloatingStyle} from 'components/radar/useFloatingStyle';
 import {Typography} from 'components/text';
 import type {MapWarnings} from 'hooks/useMapWarnings';
 import {ALERT_COLORS, type ColorPair, type Theme, useTheme} from 'theme';
@@ -55,7 +55,11 @@ export function WarningsButton({warnings, onPress}: WarningsButtonProps): ReactN
           {backgroundColor: background, borderWidth: 0, paddingHorizontal: 12, paddingVertical: 7},
         ]}>
         <Icon name={icon} size={16} style={{color: foreground}} />
-        <Typography variant="small" weight="black" style={{color: foreground}}>
+        <Typography
+          variant="small"
+          weight="black"
+          maxFontSizeMultiplier={CAPSULE_MAX_FONT_SCALE}
+          style={{color: foreground}}>
           {label}
         </Typography>
         <Icon name="chevron-forward" size={14} style={{color: foreground}} />

@@ -25,10 +25,10 @@ interface StormShape {
 }
 
 const SHAPES = new Map<WeatherEvent['phenomenon'], StormShape>([
-  [THUNDERSTORMS, {halfWidthKm: 56, halfLengthKm: 230, centerDbz: 48, noiseDbz: 24, cellSizeKm: 36}],
+  [THUNDERSTORMS, {halfWidthKm: 64, halfLengthKm: 200, centerDbz: 47, noiseDbz: 36, cellSizeKm: 48}],
   [RAIN, {halfWidthKm: 150, halfLengthKm: 290, centerDbz: 33, noiseDbz: 18, cellSizeKm: 56}],
   [SNOW, {halfWidthKm: 120, halfLengthKm: 210, centerDbz: 22, noiseDbz: 13, cellSizeKm: 40}],
-  [SHOWERS, {halfWidthKm: 70, halfLengthKm: 240, centerDbz: 2, noiseDbz: 52, cellSizeKm: 30}],
+  [SHOWERS, {halfWidthKm: 110, halfLengthKm: 280, centerDbz: 7, noiseDbz: 52, cellSizeKm: 30}],
 ]);
 
 const SPEED_KMH = 50;
@@ -36,6 +36,11 @@ const SPEED_KMH = 50;
 const TILT = 0.36;
 /** A storm returns to the west after this long, so that a long session always has echoes. */
 const CYCLE_HOURS = 8;
+
+/** Of the events on later days, only showers are already visible, in the distance. */
+function getShape({dayIndex, phenomenon}: WeatherEvent): StormShape | undefined {
+  return dayIndex === undefined || phenomenon === SHOWERS ? SHAPES.get(phenomenon) : undefined;
+}
 
 /** Returns how far west of the city the storm of `event` is when the profile starts. */
 function getInitialDistanceKm({dayIndex, hours: [startHour]}: WeatherEvent): number {
@@ -75,7 +80,7 @@ export function getStorms({profileName, startTime}: Simulation, time: number): S
   const elapsedHours = getModulo((time - startTime) / HOUR_MS + CYCLE_HOURS / 2, CYCLE_HOURS) - CYCLE_HOURS / 2;
   return OFFICES.flatMap(office => {
     const [event] = getProfile(profileName, office).events;
-    const shape = event && SHAPES.get(event.phenomenon);
+    const shape = event && getShape(event);
     return shape
       ? [createStorm(office, shape, SPEED_KMH * elapsedHours - getInitialDistanceKm(event), elapsedHours)]
       : [];

@@ -30,7 +30,12 @@ export function getOverlayUri() {
 
 /** Performs a gesture on the fake map and waits until the map has reported its new bounds. */
 export async function performMapGesture(name, event) {
-  const events = [{state: State.BEGAN}, {state: State.ACTIVE}, event, {...event, state: State.END}];
+  const events = [
+    {state: State.BEGAN},
+    {state: State.ACTIVE, x: event.x, y: event.y},
+    event,
+    {...event, state: State.END},
+  ];
   await act(async () => fireGestureHandler(getByGestureTestId(`map-${name}`), events));
   await advanceTimers(MAP_IDLE_DELAY_MS);
   await flushUpdates();

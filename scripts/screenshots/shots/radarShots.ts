@@ -55,6 +55,7 @@ export const RADAR_SHOTS: Shot[] = [
   defineShot('offline-no-cache', 'offline-no-cache', 'Radar unavailable'),
   defineShot('no-region', 'no-forecast', 'No radar for this location'),
   defineShot('no-map', 'radar-no-map', 'No map in this version'),
-  defineShot('locating', 'position-timeout', 'Loading the radar'),
+  // A slow machine reaches this state only after the position has timed out.
+  defineShot('locating', 'position-timeout', /your position/),
   defineShot('no-location', 'permission-revoked', 'Choose a location'),
 ];
