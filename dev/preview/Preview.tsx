@@ -1,10 +1,11 @@
-import {type ReactNode, useEffect, useState} from 'react';
+import {type ReactNode, useCallback, useEffect, useState} from 'react';
 import {Modal, Platform, StyleSheet, Text, useWindowDimensions, View} from 'react-native';
 
 import {App} from 'App';
 import {Button} from 'components/content/Button';
 import {IconButton} from 'components/content/IconButton';
 import {type Launch, launchInitialScenario, launchScenario} from 'dev/preview/launchScenario';
+import type {PreviewHandle} from 'dev/preview/previewHandle';
 import {ScenarioPanel} from 'dev/preview/ScenarioPanel';
 import {FLOATING_SHADOW, useTheme} from 'theme';
 
@@ -42,13 +43,24 @@ export function Preview(): ReactNode {
     launchInitialScenario().then(setLaunch, (error: unknown) => setErrorMessage(String(error)));
   }, []);
 
+  const switchScenario = useCallback(async (scenarioName: string) => {
+    const nextLaunch = await launchScenario(scenarioName);
+    setLaunch(nextLaunch);
+    return nextLaunch.id;
+  }, []);
+  useEffect(() => {
+    if (launch) {
+      globalThis.preview = {device: launch.device, launchScenario: switchScenario} satisfies PreviewHandle;
+    }
+  }, [launch, switchScenario]);
+
   if (!launch) {
     return <Text style={styles.error}>{errorMessage}</Text>;
   }
-  const panel = <ScenarioPanel launch={launch} onLaunch={name => void launchScenario(name).then(setLaunch)} />;
+  const panel = <ScenarioPanel launch={launch} onLaunch={name => void switchScenario(name)} />;
   return (
     <View style={{flex: 1}}>
-      <View style={[{flex: 1}, hasSidePanel && styles.phone]}>
+      <View testID={launch.id} style={[{flex: 1}, hasSidePanel && styles.phone]}>
         <App key={launch.id} services={launch.device} nativeViews={launch.nativeViews} />
       </View>
       {hasSidePanel && <View style={styles.sidePanel}>{panel}</View>}

@@ -1,32 +1,47 @@
 import path from 'node:path';
 
-import type {Browser, Page} from '@playwright/test';
+import type {Browser, CDPSession, Page} from '@playwright/test';
 
-import {findHorizontalOverflow, getHiddenContentHeight} from 'scripts/screenshots/pageScripts';
+import {findHorizontalOverflow, getHiddenContentHeight, waitForLayout} from 'scripts/screenshots/pageScripts';
 import type {Shot} from 'scripts/screenshots/shot';
 
-/** Long enough for a transition, and for the layout passes that follow a resize. */
-const SETTLE_DURATION_MS = 350;
+const TRANSITION_DURATION_MS = 350;
 const STEP_TIMEOUT_MS = 30_000;
+/** Metro can be building the bundle. */
+const LOAD_TIMEOUT_MS = 180_000;
 
-export const PHONES = [
+const DEFAULT_PHONE = {width: 390, height: 844, insets: {top: 47, bottom: 34}};
+type Phone = typeof DEFAULT_PHONE;
+
+export const PHONES: Phone[] = [
   {width: 320, height: 568, insets: {top: 20, bottom: 0}},
-  {width: 390, height: 844, insets: {top: 47, bottom: 34}},
+  DEFAULT_PHONE,
   {width: 430, height: 932, insets: {top: 59, bottom: 34}},
 ];
 
 export interface CaptureOptions {
   url: string;
   outputDirectory: string;
-  phones: typeof PHONES;
+  phones: Phone[];
   themes: ('light' | 'dark')[];
   fontScale: number;
 }
 
-async function openShot(page: Page, shot: Shot, {url, fontScale}: CaptureOptions): Promise<void> {
-  // A connection to Metro would reload the page on each file change.
-  await page.routeWebSocket(/./, () => undefined);
-  await page.goto(`${url}/?scenario=${shot.scenario}&fontScale=${fontScale}`, {timeout: 4 * STEP_TIMEOUT_MS});
+interface Capture extends CaptureOptions {
+  page: Page;
+  session: CDPSession;
+}
+
+async function emulatePhone({page, session}: Capture, {width, height, insets}: Phone): Promise<void> {
+  await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+  await page.setViewportSize({width, height});
+  await page.evaluate(waitForLayout);
+}
+
+async function openShot(capture: Capture, shot: Shot): Promise<void> {
+  const {page} = capture;
+  await emulatePhone(capture, DEFAULT_PHONE);
+  await page.getByTestId(await page.evaluate(name => preview.launchScenario(name), shot.scenario)).waitFor();
   for (const step of shot.steps ?? []) {
     await step(page);
   }
@@ -36,47 +51,64 @@ async function openShot(page: Page, shot: Shot, {url, fontScale}: CaptureOptions
     .filter({visible: true})
     .first()
     .waitFor();
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
 }
 
-/** Resizes the page to `phone`, then makes it tall enough to show everything that scrolls. */
-async function emulatePhone(page: Page, {width, height, insets}: (typeof PHONES)[number], shot: Shot): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
-  await page.setViewportSize({width, height});
-  await page.waitForTimeout(SETTLE_DURATION_MS);
+async function writeImage({page, outputDirectory, fontScale}: Capture, name: string): Promise<void> {
+  await page.screenshot({path: path.join(outputDirectory, `${name}${fontScale === 1 ? '' : '-large-text'}.png`)});
+}
+
+/** Makes the page tall enough to show everything that scrolls, and writes one image per theme. */
+async function captureOnPhone(capture: Capture, shot: Shot, phone: Phone): Promise<void> {
+  const {page} = capture;
+  await emulatePhone(capture, phone);
   if (!shot.keepsViewport) {
-    await page.setViewportSize({width, height: height + (await page.evaluate(getHiddenContentHeight))});
+    await emulatePhone(capture, {...phone, height: phone.height + (await page.evaluate(getHiddenContentHeight))});
+  }
+  for (const theme of capture.themes) {
+    await page.emulateMedia({colorScheme: theme});
+    await page.evaluate(waitForLayout);
+    await writeImage(capture, `${shot.name}-${phone.width}-${theme}`);
   }
 }
 
-/** Writes one image per phone and theme. Returns the page errors and overflows that it found. */
-export async function captureShot(browser: Browser, shot: Shot, options: CaptureOptions): Promise<string[]> {
-  const problems: string[] = [];
-  const page = await browser.newPage({
-    viewport: {width: 390, height: 844},
-    deviceScaleFactor: 2,
-    reducedMotion: 'reduce',
-  });
-  page.setDefaultTimeout(STEP_TIMEOUT_MS);
-  page.on('pageerror', error => problems.push(`page error: ${error.message}`));
-  page.on('console', message => message.type() === 'error' && problems.push(`console error: ${message.text()}`));
-  const baseName = options.fontScale === 1 ? shot.name : `${shot.name}-large-text`;
+async function captureShot(capture: Capture, shot: Shot, reportProblem: (problem: string) => void): Promise<void> {
   try {
-    await openShot(page, shot, options);
-    for (const phone of options.phones) {
-      await emulatePhone(page, phone, shot);
-      for (const theme of options.themes) {
-        await page.emulateMedia({colorScheme: theme});
-        await page.waitForTimeout(SETTLE_DURATION_MS);
-        await page.screenshot({path: path.join(options.outputDirectory, `${baseName}-${phone.width}-${theme}.png`)});
-      }
-      const overflowingTexts = await page.evaluate(findHorizontalOverflow);
-      problems.push(...overflowingTexts.map(text => `horizontal overflow at width ${phone.width}: "${text}"`));
+    await openShot(capture, shot);
+    for (const phone of capture.phones) {
+      await captureOnPhone(capture, shot, phone);
+      const overflowingTexts = await capture.page.evaluate(findHorizontalOverflow);
+      overflowingTexts.forEach(text => reportProblem(`horizontal overflow at width ${phone.width}: "${text}"`));
     }
   } catch (error) {
-    problems.push(String(error));
-    await page.screenshot({path: path.join(options.outputDirectory, `${baseName}-failed.png`)});
+    reportProblem(String(error));
+    await writeImage(capture, `${shot.name}-failed`);
   }
-  await page.close();
-  return problems.map(problem => `${baseName}: ${problem}`);
+}
+
+/** Captures `shots` one after another in one page. Returns the page errors and overflows that it found. */
+export async function captureShots(
+  browser: Browser,
+  shots: Iterable<Shot>,
+  options: CaptureOptions,
+): Promise<string[]> {
+  const problems: string[] = [];
+  let shotName = 'start-up';
+  const reportProblem = (problem: string): void => void problems.push(`${shotName}: ${problem}`);
+
+  const page = await browser.newPage({deviceScaleFactor: 2, reducedMotion: 'reduce'});
+  page.setDefaultTimeout(STEP_TIMEOUT_MS);
+  page.on('pageerror', error => reportProblem(`page error: ${error.message}`));
+  page.on('console', message => message.type() === 'error' && reportProblem(`console error: ${message.text()}`));
+  // A connection to Metro would reload the page on each file change.
+  await page.routeWebSocket(/./, () => undefined);
+  await page.goto(`${options.url}/?fontScale=${options.fontScale}`, {timeout: LOAD_TIMEOUT_MS});
+  await page.waitForFunction(() => 'preview' in globalThis);
+
+  const capture = {...options, page, session: await page.context().newCDPSession(page)};
+  for (const shot of shots) {
+    shotName = shot.name;
+    await captureShot(capture, shot, reportProblem);
+  }
+  return problems;
 }

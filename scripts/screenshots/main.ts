@@ -1,11 +1,9 @@
 import {availableParallelism} from 'node:os';
 import {parseArgs} from 'node:util';
 
-import {Semaphore} from 'async-mutex';
-
 import {launchChromium} from 'scripts/browser/chromium';
 import {startPreviewServer} from 'scripts/browser/previewServer';
-import {type CaptureOptions, captureShot, PHONES} from 'scripts/screenshots/captureShot';
+import {type CaptureOptions, captureShots, PHONES} from 'scripts/screenshots/captureShot';
 import {ALERT_SHOTS} from 'scripts/screenshots/shots/alertShots';
 import {DETAIL_SHOTS} from 'scripts/screenshots/shots/detailShots';
 import {HOME_SHOTS} from 'scripts/screenshots/shots/homeShots';
@@ -22,6 +20,8 @@ const SHOTS = [
   ...NOTIFICATION_SHOTS,
 ];
 const THEMES = ['light', 'dark'] as const;
+/** Loading the preview in another page costs as much as several shots. */
+const MIN_SHOTS_PER_PAGE = 12;
 
 async function main(): Promise<void> {
   const {values: flags} = parseArgs({
@@ -50,10 +50,9 @@ async function main(): Promise<void> {
     themes,
     fontScale: Number(flags['font-scale']),
   };
-  const pageSemaphore = new Semaphore(availableParallelism());
-  const results = await Promise.all(
-    shots.map(shot => pageSemaphore.runExclusive(() => captureShot(browser, shot, options))),
-  );
+  const pageCount = Math.min(availableParallelism(), Math.ceil(shots.length / MIN_SHOTS_PER_PAGE));
+  const shotQueue = shots.values();
+  const results = await Promise.all(Array.from({length: pageCount}, () => captureShots(browser, shotQueue, options)));
   await browser.close();
   server.close();
 

@@ -26,3 +26,10 @@ export function getHiddenContentHeight(): number {
   );
   return Math.max(0, ...scrollViews.map(element => element.scrollHeight - element.clientHeight));
 }
+
+/** Waits for the frames in which a resize or a theme change is measured, rendered and measured again. */
+export async function waitForLayout(): Promise<void> {
+  for (let frameCount = 0; frameCount < 6; frameCount++) {
+    await new Promise(requestAnimationFrame);
+  }
+}
