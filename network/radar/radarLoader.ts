@@ -23,7 +23,7 @@ const TIME_LIST_MAX_AGE_MS = 2 * MINUTE_MS;
 const MAX_CONCURRENT_REQUESTS = 3;
 
 /** `ready` begins with the first image of the viewport's area, while the older ones are still loading. */
-export type RadarStatus = 'stopped' | 'loading' | 'ready' | 'failed' | 'outsideCoverage';
+type RadarStatus = 'stopped' | 'loading' | 'ready' | 'failed' | 'outsideCoverage';
 
 export interface RadarLoader {
   status: StoreApi<RadarStatus>;

@@ -78,7 +78,7 @@ export function createExtent({x, y}: Point, widthM: number, heightM: number): Ex
   return {minX: x - widthM / 2, minY: y - heightM / 2, maxX: x + widthM / 2, maxY: y + heightM / 2};
 }
 
-export function getExtentCenter({minX, minY, maxX, maxY}: Extent): Coordinates {
+function getExtentCenter({minX, minY, maxX, maxY}: Extent): Coordinates {
   return unprojectPoint({x: (minX + maxX) / 2, y: (minY + maxY) / 2});
 }
 

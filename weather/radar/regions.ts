@@ -11,7 +11,7 @@ export interface RadarRegion {
 }
 
 /** `conus` precedes `carib` because they overlap around the Florida Keys. */
-export const RADAR_REGIONS: RadarRegion[] = [
+const RADAR_REGIONS: RadarRegion[] = [
   {id: 'conus', name: 'mainland US', bounds: {west: -130, south: 20, east: -60, north: 55}},
   {id: 'alaska', name: 'Alaska', bounds: {west: -176, south: 50, east: -126, north: 72}},
   {id: 'hawaii', name: 'Hawaii', bounds: {west: -164, south: 15, east: -151, north: 26}},
