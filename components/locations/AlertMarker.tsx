@@ -29,10 +29,10 @@ function describeCheck(alerts: AlertsResult): string | null {
     : 'No active alerts';
 }
 
-/** `Tornado Warning`, or `Tornado Warning + 3 more`. Empty without an active alert. */
+/** `Tornado Warning`, or `Tornado Warning +3 more`. Empty without an active alert. */
 function describeActiveAlerts({active}: AlertsResult): string {
   const topAlert = findTopAlert(active);
-  return joinParts([topAlert && getAlertTitle(topAlert), active.length > 1 && `${active.length - 1} more`], ' + ');
+  return joinParts([topAlert && getAlertTitle(topAlert), active.length > 1 && `${active.length - 1} more`], ' +');
 }
 
 export function describeAlertMarker(alerts: AlertsResult): string {

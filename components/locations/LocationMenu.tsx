@@ -65,9 +65,9 @@ function DeleteConfirmation({location, onClose}: LocationMenuProps): ReactNode {
   const {briefingCount, deleteLocation} = useLocationDeletion(location.id);
   const message = joinParts(
     [
+      `“${location.name}” will be removed from your list.`,
       briefingCount > 0 && `Its ${formatCount(briefingCount, 'briefing')} will be deleted too.`,
       location.monitorAlerts && 'You will no longer be notified of its alerts.',
-      'You can add the location again at any time.',
     ],
     ' ',
   );
@@ -92,7 +92,7 @@ function DeleteConfirmation({location, onClose}: LocationMenuProps): ReactNode {
 /** The sheet that renames, moves or deletes a location. */
 export function LocationMenu({location, onClose}: LocationMenuProps): ReactNode {
   const [step, setStep] = useState<MenuStep>('actions');
-  const titles = {actions: location.name, rename: 'Rename location', delete: `Delete ${location.name}?`};
+  const titles = {actions: location.name, rename: 'Rename location', delete: 'Delete this location?'};
   return (
     <Sheet title={titles[step]} onClose={onClose}>
       {step === 'actions' && <ActionRows location={location} onSelectStep={setStep} onClose={onClose} />}

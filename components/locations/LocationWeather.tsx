@@ -24,6 +24,9 @@ import {joinParts, spellOutUnits} from 'utils/text';
 import {formatAge, formatClockTime} from 'utils/timeFormat';
 import {formatTemperature} from 'weather/format';
 
+/** Beside a three-digit temperature on a narrower screen, the icon leaves too little room for the name. */
+const MIN_SCREEN_WIDTH_FOR_ICON = 355;
+
 /** Returns `Updated 25 min ago` while the stored weather cannot be refreshed, and null otherwise. */
 function useAgeText(location: SavedLocation): string | null {
   const isOnline = useIsOnline();
@@ -51,6 +54,8 @@ export function LocationWeather({location}: LocationProps): ReactNode {
   const [topColor, middleColor] = gradient;
   const alerts = useAlerts(location);
   const isStacked = useIsLargeText();
+  const isNarrow = useIsLargeText(MIN_SCREEN_WIDTH_FOR_ICON);
+  const hasIcon = conditions !== null && (isStacked || !isNarrow);
   const temperatureText = formatTemperature(conditions?.tempF ?? null, useSetting('tempUnit'));
   const detailLines = [describeArea(location), useSummaryText(location), useAgeText(location)];
   const label = joinParts([conditions && temperatureText, ...detailLines, describeAlertMarker(alerts)]);
@@ -75,7 +80,7 @@ export function LocationWeather({location}: LocationProps): ReactNode {
             </Skeleton>
           ) : (
             <HorizontalStack gap={6}>
-              {conditions && <ConditionIcon condition={condition} isDaytime={daylight !== 'night'} size={40} />}
+              {hasIcon && <ConditionIcon condition={condition} isDaytime={daylight !== 'night'} size={40} />}
               <Typography variant="numeral" color="onSky">
                 {temperatureText}
               </Typography>
@@ -89,7 +94,7 @@ export function LocationWeather({location}: LocationProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sky: {gap: 4, paddingHorizontal: CARD_PADDING, paddingVertical: 12},
+  sky: {gap: 6, paddingHorizontal: CARD_PADDING, paddingVertical: 12},
   columns: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
   skeleton: {opacity: 0.3, paddingVertical: 7},
 });

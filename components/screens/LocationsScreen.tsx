@@ -4,18 +4,21 @@ import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import {Button} from 'components/content/Button';
+import {IconButton} from 'components/content/IconButton';
+import {Notice} from 'components/content/Notice';
 import {PullToRefresh} from 'components/content/PullToRefresh';
 import {TabScreen} from 'components/content/Screen';
 import {LocationCard} from 'components/locations/LocationCard';
 import {LocationLimitNotice} from 'components/locations/LocationLimitNotice';
 import {LocationMenu} from 'components/locations/LocationMenu';
 import {NoSavedLocationsState} from 'components/locations/NoSavedLocationsState';
+import {useIsOnline} from 'hooks/useDeviceState';
 import {useLocationListRefresh} from 'hooks/useLocationListRefresh';
 import {useLocations} from 'hooks/useLocations';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import {useRuntime} from 'hooks/useRuntime';
 import {countSavedLocations, isLocationLimitReached, moveLocation} from 'storage/locations';
-import {CARD_GAP, SCREEN_MARGIN} from 'theme';
+import {CARD_GAP, SCREEN_MARGIN, useIsLargeText} from 'theme';
 import {MAX_SAVED_LOCATIONS} from 'types/location';
 
 interface LocationListProps {
@@ -25,6 +28,7 @@ interface LocationListProps {
 function LocationList({onOpenMenu}: LocationListProps): ReactNode {
   const {services, storage} = useRuntime();
   const locations = useLocations();
+  const isOnline = useIsOnline();
   const {queuedIds, ...manualRefresh} = useLocationListRefresh();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const playHaptic = (): void => services.system.playHaptic('selection');
@@ -34,6 +38,7 @@ function LocationList({onOpenMenu}: LocationListProps): ReactNode {
       testID="locations-scroll-view"
       contentContainerStyle={{flexGrow: 1, gap: CARD_GAP, padding: SCREEN_MARGIN, paddingTop: 8}}
       refreshControl={<PullToRefresh {...manualRefresh} />}>
+      {!isOnline && <Notice icon="cloud-offline-outline" message="Offline — showing the last known weather" />}
       <LocationLimitNotice />
       <Sortable.Grid
         data={locations}
@@ -60,8 +65,18 @@ function LocationList({onOpenMenu}: LocationListProps): ReactNode {
   );
 }
 
-export function LocationsScreen(): ReactNode {
+/** With large text it is an icon, so that the title beside it stays on one line. */
+function AddLocationButton(): ReactNode {
   const navigation = useRootNavigation();
+  const props = {disabled: isLocationLimitReached(useLocations()), onPress: () => navigation.navigate('AddLocation')};
+  return useIsLargeText() ? (
+    <IconButton icon="add-circle" size={44} label="Add location" {...props} />
+  ) : (
+    <Button variant="pill" icon="add" label="Add" aria-label="Add location" {...props} />
+  );
+}
+
+export function LocationsScreen(): ReactNode {
   const locations = useLocations();
   const [menuLocationId, setMenuLocationId] = useState<string>();
   const menuLocation = locations.find(({id}) => id === menuLocationId);
@@ -69,16 +84,7 @@ export function LocationsScreen(): ReactNode {
     <TabScreen
       title="Locations"
       subtitle={`${countSavedLocations(locations)} of ${MAX_SAVED_LOCATIONS} saved`}
-      action={
-        <Button
-          variant="pill"
-          icon="add"
-          label="Add"
-          aria-label="Add location"
-          disabled={isLocationLimitReached(locations)}
-          onPress={() => navigation.navigate('AddLocation')}
-        />
-      }>
+      action={<AddLocationButton />}>
       <LocationList onOpenMenu={setMenuLocationId} />
       {menuLocation && <LocationMenu location={menuLocation} onClose={() => setMenuLocationId(undefined)} />}
     </TabScreen>

@@ -22,7 +22,7 @@ describe('content', () => {
   test('the alert marker names the top alert and counts the others', async () => {
     await openLocations('severe-storms');
 
-    expect(getCard('Tulsa, OK')).toHaveAccessibleName(/Severe Thunderstorm Warning \+ 3 more$/);
+    expect(getCard('Tulsa, OK')).toHaveAccessibleName(/Severe Thunderstorm Warning \+3 more$/);
   });
 
   test('a failed alert check does not read as no alerts', async () => {
@@ -43,6 +43,12 @@ describe('content', () => {
     await advanceTimers(5000);
 
     expect(getCard('Denver, CO')).toHaveAccessibleName(/Updated 25 minutes ago/);
+  });
+
+  test('offline, the list says why it is not current', async () => {
+    await openLocations('offline');
+
+    expect(screen.getByText('Offline — showing the last known weather')).toBeOnTheScreen();
   });
 
   test('a tap opens the location on Home', async () => {
