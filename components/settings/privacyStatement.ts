@@ -75,7 +75,7 @@ export const RECIPIENT_TOPICS: PrivacyTopic[] = [
     icon: 'radio-outline',
     title: 'The alert relay',
     paragraphs: [
-      'Nothing until you turn on Monitor alerts. Then Fairvane’s relay stores your push token, the zone and county codes of the monitored locations, and which alerts it sent you. It never gets coordinates or names.',
+      'Nothing until you turn on Monitor alerts. Then Fairvane’s relay stores your push token, the zone and county codes of the monitored locations, the date of your last contact, and which alerts it sent you. It never gets coordinates or names.',
       'It deletes your token and codes when you stop monitoring every location, or after a year without contact. Without a relay, your phone asks the National Weather Service itself.',
     ],
   },
