@@ -1,6 +1,6 @@
 import {type DiscussionBlock, parseDiscussionBlocks} from 'weather/discussionBlocks';
 
-export interface DiscussionSection {
+interface DiscussionSection {
   /** As the office wrote it, such as `SHORT TERM`. */
   title: string;
   /** The time that the section covers, such as `Through Sunday`. */

@@ -30,7 +30,7 @@ export function AirQualityReadingCard({location, reading}: AirQualityReadingCard
       </CardTitle>
       <ExposureReading exposureIndex={US_AQI} value={usAqi} />
       <Divider />
-      <HorizontalStack wrap style={{columnGap: 32, rowGap: 12}}>
+      <HorizontalStack wrap align="flex-start" style={{columnGap: 32, rowGap: 12}}>
         <Reading
           label="Main pollutant"
           value={mainPollutant ? POLLUTANT_NAMES[mainPollutant] : MISSING_VALUE}

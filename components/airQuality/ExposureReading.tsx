@@ -28,7 +28,7 @@ export function ExposureReading({exposureIndex, value}: ExposureReadingProps): R
         </Typography>
         <Typography variant="heading">{label}</Typography>
       </HorizontalStack>
-      <ScaleBar segmentColors={exposureIndex.categoryColors} position={position} />
+      <ScaleBar segmentColors={exposureIndex.scaleColors} position={position} />
       <Typography>{guidance}</Typography>
     </VerticalStack>
   );

@@ -1,7 +1,7 @@
 import {getValueTicks} from 'components/charts/axes';
 import type {ChartSeries} from 'components/charts/chartSeries';
 import {AQI_COLORS} from 'theme';
-import {UV_COLORS} from 'theme/chartColors';
+import {AQI_BAR_COLORS, UV_COLORS} from 'theme/chartColors';
 import type {AirQuality} from 'types/airQuality';
 import {joinParts} from 'utils/text';
 import {toEpochMs} from 'utils/time';
@@ -12,7 +12,9 @@ export interface ExposureIndex {
   name: string;
   valueKey: 'usAqi' | 'uvIndex';
   getCategory: (value: number) => ExposureCategory;
-  categoryColors: readonly string[];
+  /** Each list has one color per category. */
+  scaleColors: readonly string[];
+  barColors: readonly string[];
   minTickStep: number;
 }
 
@@ -20,7 +22,8 @@ export const US_AQI: ExposureIndex = {
   name: 'US AQI',
   valueKey: 'usAqi',
   getCategory: getAqiCategory,
-  categoryColors: AQI_COLORS,
+  scaleColors: AQI_COLORS,
+  barColors: AQI_BAR_COLORS,
   minTickStep: 50,
 };
 
@@ -28,13 +31,14 @@ export const UV_INDEX: ExposureIndex = {
   name: 'UV index',
   valueKey: 'uvIndex',
   getCategory: getUvCategory,
-  categoryColors: UV_COLORS,
+  scaleColors: UV_COLORS,
+  barColors: UV_COLORS,
   minTickStep: 5,
 };
 
 /** Returns null when none of `hours` has a value of `exposureIndex`. */
 export function createExposureSeries(exposureIndex: ExposureIndex, hours: AirQuality['hourly']): ChartSeries | null {
-  const {name, valueKey, getCategory, categoryColors, minTickStep} = exposureIndex;
+  const {name, valueKey, getCategory, barColors, minTickStep} = exposureIndex;
   const points = hours.flatMap(({time, [valueKey]: value}) =>
     value === null
       ? []
@@ -49,6 +53,6 @@ export function createExposureSeries(exposureIndex: ExposureIndex, hours: AirQua
     points,
     ticks: getValueTicks([0, 2 * minTickStep, ...points.map(point => point.value)], minTickStep),
     tickSuffix: '',
-    getColor: value => categoryColors[getCategory(value).index],
+    getColor: value => barColors[getCategory(value).index],
   };
 }

@@ -10,7 +10,7 @@ const MIN_BAR_HEIGHT = 1.5;
 export const BarPlot = memo(function BarPlot({series, scale}: PlotProps): ReactNode {
   const width = Math.min(scale.hourWidth * 0.7, MAX_BAR_WIDTH);
   return (
-    <Svg width={scale.width} height={scale.height}>
+    <Svg width={scale.width} height={scale.height} style={{position: 'absolute'}}>
       {series.points.map(({time, value}) => {
         if (value === null) {
           return null;

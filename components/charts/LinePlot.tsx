@@ -53,11 +53,15 @@ function Curve({series, scale, valueKey, ...lineProps}: CurveProps): ReactNode {
     return null;
   }
   const minValue = Math.min(...series.ticks);
+  const firstX = Math.min(...points.map(({x}) => x));
+  const lastX = Math.max(...points.map(({x}) => x));
   return (
     <View style={styles.curve}>
       <LineChart
         data={points.map(({value, x}, index) => ({value: value - minValue, spacing: (points[index + 1]?.x ?? x) - x}))}
-        initialSpacing={points[0]?.x}
+        initialSpacing={firstX}
+        // LineChart ends the area by this mean, whatever the spacing of each point.
+        spacing={(lastX - firstX) / (points.length - 1)}
         maxValue={Math.max(...series.ticks) - minValue}
         noOfSectionsBelowXAxis={0}
         width={scale.width}

@@ -6,6 +6,8 @@ import {useRootNavigation} from 'hooks/useRootNavigation';
 /** Smaller than the touch slop of a scroll view, so a horizontal drag activates before the screen scrolls. */
 const ACTIVATION_DISTANCE = 5;
 const MAX_VERTICAL_DISTANCE = 8;
+/** As a prop of GestureDetector, `touchAction` is lost whenever the gesture's configuration is set. */
+const VERTICAL_SCROLL_CONFIG = {touchAction: 'pan-y'};
 
 interface ScrubDetectorProps extends PropsWithChildren {
   testID: string;
@@ -23,14 +25,11 @@ export function ScrubDetector({testID, onTouch, onDrag, children}: ScrubDetector
   const drag = usePanGesture({
     testID,
     disableReanimated: true,
+    ...VERTICAL_SCROLL_CONFIG,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE],
     onBegin: ({x}) => onTouch(x),
     onUpdate: ({x}) => onDrag(x),
   });
-  return (
-    <GestureDetector gesture={drag} touchAction="pan-y">
-      {children}
-    </GestureDetector>
-  );
+  return <GestureDetector gesture={drag}>{children}</GestureDetector>;
 }

@@ -69,7 +69,11 @@ describe('getHourTicks', () => {
     expect(getHourLabels('2026-05-20T04:00-05:00', 2, 286)).toEqual(['4 AM', '5 AM']);
   });
 
+  test('omits a last label that would reach the edge of the card', () => {
+    expect(getHourLabels('2026-05-20T00:00-05:00', 25, 286)).toEqual(['12 AM', '6 AM', '12 PM', '6 PM']);
+  });
+
   test('omits a label that the skipped hour would make overlap', () => {
-    expect(getHourLabels('2026-03-08T00:00-06:00', 10, 150)).toEqual(['12 AM', '6 AM', '9 AM']);
+    expect(getHourLabels('2026-03-08T00:00-06:00', 11, 165)).toEqual(['12 AM', '6 AM', '9 AM']);
   });
 });

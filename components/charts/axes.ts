@@ -4,6 +4,8 @@ import {getWallClock} from 'utils/wallClock';
 
 const MAX_INTERVAL_COUNT = 5;
 const HOUR_STEPS = [1, 2, 3, 6, 12];
+/** How far the last hour label can extend into the padding of its card. */
+const MAX_LABEL_OVERFLOW = 12;
 
 /** Maps a series onto a plot area, in which each hour has an equal share of the width. */
 export interface ChartScale {
@@ -52,10 +54,12 @@ export function createChartScale({points, ticks}: ChartSeries, width: number, he
 }
 
 /** Returns the round local hours whose labels fit side by side. */
-export function getHourTicks({hourTimes, hourWidth}: ChartScale, labelWidth: number, timeZone: string): number[] {
-  const minGapHours = labelWidth / hourWidth;
+export function getHourTicks(scale: ChartScale, labelWidth: number, timeZone: string): number[] {
+  const minGapHours = labelWidth / scale.hourWidth;
   const step = HOUR_STEPS.find(hourCount => hourCount >= minGapHours) ?? 24;
-  const roundTimes = hourTimes.filter(time => getWallClock(time, timeZone).hour % step === 0);
+  const roundTimes = scale.hourTimes
+    .filter(time => getWallClock(time, timeZone).hour % step === 0)
+    .filter(time => scale.getX(time) + labelWidth / 2 <= scale.width + MAX_LABEL_OVERFLOW);
   // When daylight saving time begins, two of them are one hour closer than `step`.
   return roundTimes.filter((time, index) => time - (roundTimes[index - 1] ?? -Infinity) >= minGapHours * HOUR_MS);
 }

@@ -39,7 +39,7 @@ function PrecipitationTitle(): ReactNode {
 export function DayChartsSkeleton(): ReactNode {
   return (
     <>
-      <VerticalStack gap={12} style={{paddingBottom: 16}}>
+      <VerticalStack gap={12} style={{paddingBottom: 24}}>
         <SkeletonBlock height={36} />
         <ChartSkeleton label="the hourly forecast" plotHeight={QUANTITY_PLOT_HEIGHT} />
       </VerticalStack>
@@ -75,10 +75,8 @@ export function DayCharts({location, hours}: DayChartsProps): ReactNode {
     <>
       <VerticalStack gap={8} style={{marginTop: -4}}>
         <SegmentedControl label="Chart" segments={QUANTITY_SEGMENTS} value={quantity} onChange={setQuantity} />
-        <VerticalStack>
-          <HourlyChart series={series} plotHeight={QUANTITY_PLOT_HEIGHT} {...chartProps} />
-          <QuantityLegend quantity={quantity} hasGusts={hasGusts} />
-        </VerticalStack>
+        <HourlyChart series={series} plotHeight={QUANTITY_PLOT_HEIGHT} {...chartProps} />
+        <QuantityLegend quantity={quantity} hasGusts={hasGusts} />
       </VerticalStack>
       <PrecipitationTitle />
       {hours.some(hour => hour.precipPct !== null) ? (

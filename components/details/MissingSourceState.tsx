@@ -54,7 +54,7 @@ export function MissingSourceState({subject, status, retry, children}: MissingSo
         <RetryState
           badge="alert-circle"
           title={`Can’t load the ${subject}`}
-          message="The service isn’t answering right now."
+          message="Check your connection, or try again in a moment."
           retry={retry}
         />
       );

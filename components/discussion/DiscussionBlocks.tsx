@@ -1,20 +1,18 @@
 import type {ReactNode} from 'react';
-import {Platform, ScrollView, StyleSheet} from 'react-native';
 
 import {HorizontalStack} from 'components/core';
+import {PreformattedText} from 'components/discussion/PreformattedText';
 import {Typography} from 'components/text';
-import {useTheme} from 'theme';
 import type {DiscussionBlock} from 'weather/discussionBlocks';
 
 function Block({kind, text}: DiscussionBlock): ReactNode {
-  const {colors} = useTheme();
   switch (kind) {
     case 'paragraph':
       return <Typography selectable>{text}</Typography>;
     case 'bullet':
       return (
         <HorizontalStack gap={8} align="flex-start">
-          <Typography aria-hidden weight="black" color="primary" style={styles.bullet}>
+          <Typography aria-hidden weight="black" color="primary" style={{flexShrink: 0}}>
             •
           </Typography>
           <Typography selectable>{text}</Typography>
@@ -33,13 +31,7 @@ function Block({kind, text}: DiscussionBlock): ReactNode {
         </Typography>
       );
     case 'table':
-      return (
-        <ScrollView horizontal persistentScrollbar style={[styles.table, {backgroundColor: colors.background}]}>
-          <Typography variant="caption" style={styles.tableText}>
-            {text}
-          </Typography>
-        </ScrollView>
-      );
+      return <PreformattedText text={text} />;
   }
 }
 
@@ -50,14 +42,3 @@ interface DiscussionBlocksProps {
 export function DiscussionBlocks({blocks}: DiscussionBlocksProps): ReactNode {
   return blocks.map((block, index) => <Block key={index} {...block} />);
 }
-
-const styles = StyleSheet.create({
-  bullet: {flexShrink: 0},
-  table: {borderRadius: 8},
-  tableText: {
-    fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}),
-    lineHeight: 18,
-    flexShrink: 0,
-    padding: 12,
-  },
-});

@@ -6,6 +6,7 @@ import {InfoButton} from 'components/content/InfoButton';
 import {Section} from 'components/content/Section';
 import {VerticalStack} from 'components/core';
 import {DiscussionBlocks} from 'components/discussion/DiscussionBlocks';
+import {PreformattedText} from 'components/discussion/PreformattedText';
 import {formatSectionTitle, getSectionIcon} from 'components/discussion/sectionHeading';
 import type {LocationProps} from 'components/locations/locationProps';
 import {Typography} from 'components/text';
@@ -68,7 +69,7 @@ export function DiscussionCards({location, discussion}: DiscussionProps): ReactN
       )}
       {sourceText !== '' && (
         <CollapsibleCard icon="people-outline" title="Source and authors">
-          <DiscussionBlocks blocks={[{kind: 'table', text: sourceText}]} />
+          <PreformattedText text={sourceText} />
         </CollapsibleCard>
       )}
     </>

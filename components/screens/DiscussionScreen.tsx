@@ -29,7 +29,7 @@ function LatestDiscussion({location}: LocationProps): ReactNode {
         <RetryState
           badge="chatbox-ellipses"
           title="No recent discussion"
-          message="The local office hasn’t published one in the last few days."
+          message="The local office hasn’t published one lately."
           retry={retry}
         />
       )}
