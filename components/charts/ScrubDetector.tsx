@@ -6,8 +6,6 @@ import {useRootNavigation} from 'hooks/useRootNavigation';
 /** Smaller than the touch slop of a scroll view, so a horizontal drag activates before the screen scrolls. */
 const ACTIVATION_DISTANCE = 5;
 const MAX_VERTICAL_DISTANCE = 8;
-/** As a prop of GestureDetector, `touchAction` is lost whenever the gesture's configuration is set. */
-const VERTICAL_SCROLL_CONFIG = {touchAction: 'pan-y'};
 
 interface ScrubDetectorProps extends PropsWithChildren {
   testID: string;
@@ -25,7 +23,8 @@ export function ScrubDetector({testID, onTouch, onDrag, children}: ScrubDetector
   const drag = usePanGesture({
     testID,
     disableReanimated: true,
-    ...VERTICAL_SCROLL_CONFIG,
+    // @ts-expect-error The types have it as a prop of GestureDetector, which loses it on each configuration update.
+    touchAction: 'pan-y',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE],
     onBegin: ({x}) => onTouch(x),
