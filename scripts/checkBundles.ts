@@ -1,18 +1,17 @@
-import {readdirSync, readFileSync} from 'node:fs';
-import path from 'node:path';
+import {readFileSync} from 'node:fs';
+
+import {listExportedFiles, PLATFORMS} from 'scripts/exportedFiles';
 
 const TOOLING_MODULE_PATTERN = /^\/(dev|tests|benchmarks|scripts|relay)\//;
 
 /** Returns the project-relative paths of the modules in the exported bundle of `platform`. */
 function listBundledModules(platform: string): string[] {
-  const bundleDirectory = path.join('dist/_expo/static/js', platform);
-  return readdirSync(bundleDirectory)
-    .filter(fileName => fileName.endsWith('.map'))
-    .map(fileName => readFileSync(path.join(bundleDirectory, fileName), 'utf8'))
+  return listExportedFiles(platform, '.map')
+    .map(filePath => readFileSync(filePath, 'utf8'))
     .flatMap(sourceMap => (JSON.parse(sourceMap) as {sources: string[]}).sources);
 }
 
-for (const platform of ['ios', 'android']) {
+for (const platform of PLATFORMS) {
   const modulePaths = listBundledModules(platform);
   if (!modulePaths.includes('/App.tsx')) {
     throw new Error(`The ${platform} source map does not list /App.tsx, so its paths cannot be checked.`);

@@ -36,19 +36,9 @@ function removeOrphans({locations, briefings, snapshots}: AppStorage): void {
 
 export async function openAppStorage(keyValueStore: KeyValueStore): Promise<AppStorage> {
   const writeFailureCount = createStore(() => 0);
-  const failedKeys = new Set<string>();
-
-  function getItem(key: string): Promise<string | null> {
-    return keyValueStore.getItem(key).catch((error: unknown) => {
-      failedKeys.add(key);
-      throw error;
-    });
-  }
 
   function openStore<Value>(format: StoredFormat<Value>): Promise<PersistentStore<Value>> {
-    return openPersistentStore({...keyValueStore, getItem}, format, () =>
-      writeFailureCount.setState(count => count + 1),
-    );
+    return openPersistentStore(keyValueStore, format, () => writeFailureCount.setState(count => count + 1));
   }
 
   const stores = await Promise.all([
@@ -67,13 +57,13 @@ export async function openAppStorage(keyValueStore: KeyValueStore): Promise<AppS
     monitoring,
     notifiedAlerts,
     snapshots,
-    hasReadFailure: failedKeys.has(LOCATIONS_FORMAT.key) || failedKeys.has(BRIEFINGS_FORMAT.key),
+    hasReadFailure: locations.readStatus === 'failed' || briefings.readStatus === 'failed',
     writeFailureCount,
     flush: async () => {
       await Promise.all(stores.map(store => store.flush()));
     },
   };
-  if (!storage.hasReadFailure) {
+  if (locations.readStatus === 'complete') {
     removeOrphans(storage);
   }
   return storage;

@@ -23,6 +23,8 @@ export interface StoredFormat<Value> {
 }
 
 export interface PersistentStore<Value> extends Omit<StoreApi<Value>, 'setState'> {
+  /** `failed` when the read was rejected, and `partial` when some of the text was invalid. */
+  readStatus: 'complete' | 'partial' | 'failed';
   /** Changes the value in memory at once and writes it in the background. */
   update: (getNextValue: (value: Value) => Value) => void;
   /** Writes any unsaved change. A failure is reported to `onWriteFailure`; the promise never rejects. */
@@ -99,5 +101,6 @@ export async function openPersistentStore<Value>(
     void flush();
   }
 
-  return {...store, update, flush};
+  const parseStatus = isComplete ? 'complete' : 'partial';
+  return {...store, readStatus: read.status === 'rejected' ? 'failed' : parseStatus, update, flush};
 }

@@ -50,7 +50,7 @@ export function Preview(): ReactNode {
   }, []);
   useEffect(() => {
     if (launch) {
-      globalThis.preview = {device: launch.device, launchScenario: switchScenario} satisfies PreviewHandle;
+      globalThis.preview = {...launch, launchScenario: switchScenario} satisfies PreviewHandle;
     }
   }, [launch, switchScenario]);
 

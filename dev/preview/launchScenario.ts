@@ -18,6 +18,8 @@ export interface Launch {
   scenarioName: string;
   device: FakeDevice;
   nativeViews: NativeViews;
+  /** `performance.now()` when the device was ready. */
+  startTime: number;
 }
 
 export async function launchScenario(scenarioName: string): Promise<Launch> {
@@ -29,10 +31,16 @@ export async function launchScenario(scenarioName: string): Promise<Launch> {
   }
   const device = createFakeDevice();
   await scenario.setUp(device);
-  return {id: createId(), scenarioName, device, nativeViews: {...FAKE_VIEWS, ...scenario.nativeViews}};
+  return {
+    id: createId(),
+    scenarioName,
+    device,
+    nativeViews: {...FAKE_VIEWS, ...scenario.nativeViews},
+    startTime: performance.now(),
+  };
 }
 
-/** Applies the `scenario` and `fontScale` query parameters. */
+/** Applies the `scenario`, `latency` and `fontScale` query parameters. */
 export async function launchInitialScenario(): Promise<Launch> {
   const url = await Linking.getInitialURL();
   const parameters = new URLSearchParams(url?.split('?')[1]);
@@ -40,5 +48,9 @@ export async function launchInitialScenario(): Promise<Launch> {
   if (fontScale > 1) {
     emulateFontScale(fontScale);
   }
-  return launchScenario(parameters.get('scenario') ?? DEFAULT_SCENARIO_NAME);
+  const launch = await launchScenario(parameters.get('scenario') ?? DEFAULT_SCENARIO_NAME);
+  if (parameters.has('latency')) {
+    launch.device.providers.setLatency(Number(parameters.get('latency')));
+  }
+  return launch;
 }

@@ -49,6 +49,7 @@ describe('requests', () => {
         method: 'GET',
         headers: expect.objectContaining({'Cache-Control': 'no-store'}),
         body: null,
+        startTime: expect.any(Number),
       },
     ]);
   });

@@ -19,6 +19,8 @@ interface LoggedRequest {
   method: string;
   headers: Record<string, unknown>;
   body: unknown;
+  /** `performance.now()` when the request was sent. */
+  startTime: number;
 }
 
 export interface FakeProviders {
@@ -54,7 +56,14 @@ export function createFakeProviders({getTime, isOnline}: FakeProvidersOptions): 
 
   function logRequest(endpoint: Endpoint | null, url: string, config: InternalAxiosRequestConfig<unknown>): void {
     const method = (config.method ?? 'get').toUpperCase();
-    requests.push({endpoint, url, method, headers: {...config.headers.toJSON()}, body: config.data ?? null});
+    requests.push({
+      endpoint,
+      url,
+      method,
+      headers: {...config.headers.toJSON()},
+      body: config.data ?? null,
+      startTime: performance.now(),
+    });
     if (requests.length > MAX_LOGGED_REQUEST_COUNT) {
       requests.shift();
     }

@@ -6,7 +6,6 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import Svg, {Image, Path, Text} from 'react-native-svg';
 
 import {BaseMap, MapLabels} from 'dev/radar/BaseMap';
-import {disableWebScreenReader} from 'dev/radar/disableWebScreenReader';
 import {createOutline} from 'dev/radar/outlines';
 import {createScreenProjection, formatPath, getScreenPoint, moveCamera} from 'dev/radar/screenProjection';
 import {useMapGestures} from 'dev/radar/useMapGestures';
@@ -18,8 +17,6 @@ import {getViewportExtent, projectBounds, unprojectExtent} from 'weather/radar/m
 
 const NO_PADDING = {top: 0, bottom: 0};
 const ViewportContext = createContext<Viewport>({center: {lat: 0, lon: 0}, zoom: 0, width: 0, height: 0});
-
-disableWebScreenReader();
 
 function FakeOverlay({uri, bounds, opacity}: MapOverlayProps): ReactNode {
   const extent = projectBounds(bounds);

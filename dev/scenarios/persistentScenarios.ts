@@ -19,6 +19,7 @@ function connectRealServices(device: FakeDevice): void {
   nativeLifecycle.subscribe(() => device.setForeground(nativeLifecycle.isForeground()));
   Object.assign(device.position, nativePosition);
   device.httpClient = createHttpClient();
+  device.pushGateway = null;
 }
 
 /** These use the real clock, and start from the first run while their storage is empty. */

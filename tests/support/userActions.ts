@@ -12,11 +12,6 @@ export async function openTab(name) {
   await flushUpdates();
 }
 
-export async function toggleSwitch(name, value) {
-  await fireEvent(screen.getByRole('switch', {name}), 'valueChange', value);
-  await flushUpdates();
-}
-
 export async function pullToRefresh(testId = 'home-scroll-view') {
   await act(async () => screen.getByTestId(testId).props.refreshControl.props.refresh());
   await flushUpdates();
