@@ -3,6 +3,9 @@ import {AndroidConfig, withAndroidManifest} from 'expo/config-plugins';
 
 import {version} from './package.json';
 
+/** The stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
+
 // Expo evaluates this file without the project's module paths, so it repeats three values of theme/colors.ts.
 const LIGHT_BACKGROUND = '#F6F8FC';
 const DARK_BACKGROUND = '#0B1526';
@@ -27,6 +30,7 @@ const REQUIRED_REASON_APIS = {
 
 const ios: ExpoConfig['ios'] = {
   bundleIdentifier: appId,
+  buildNumber: String(BUILD_NUMBER),
   config: {usesNonExemptEncryption: false},
   infoPlist: {
     RCTAsyncStorageExcludeFromBackup: true,
@@ -52,6 +56,7 @@ const ios: ExpoConfig['ios'] = {
 
 const android: ExpoConfig['android'] = {
   package: appId,
+  versionCode: BUILD_NUMBER,
   allowBackup: false,
   googleServicesFile: getEnvironmentVariable('GOOGLE_SERVICES_FILE'),
   adaptiveIcon: {
