@@ -7,7 +7,10 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(relay|tests/relay|tests/recordings|services/native)/'],
     }),
-    createNodeProject('relay', {testMatch: ['<rootDir>/relay/**/*.test.ts', '<rootDir>/tests/relay/**/*.test.ts']}),
+    createNodeProject('relay', {
+      testMatch: ['<rootDir>/relay/**/*.test.ts', '<rootDir>/tests/relay/**/*.test.ts'],
+      setupFiles: ['<rootDir>/tests/support/relay/polyfillNode20.js'],
+    }),
     createPlatformProject('components', 'ios', {
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/native/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/'],

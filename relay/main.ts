@@ -15,18 +15,26 @@ function exitWithError(error: unknown): never {
   process.exit(1);
 }
 
+function createShutdownSignal(): AbortSignal {
+  const controller = new AbortController();
+  for (const signalName of ['SIGTERM', 'SIGINT']) {
+    process.on(signalName, () => {
+      logger.info(`Stopping on ${signalName}.`);
+      controller.abort();
+    });
+  }
+  return controller.signal;
+}
+
 async function runRelay(): Promise<void> {
   const settings = parseSettings(process.env);
   await migrateDatabase(settings.databaseUrl);
 
-  const shutdownController = new AbortController();
-  process.on('SIGTERM', () => shutdownController.abort());
-  process.on('SIGINT', () => shutdownController.abort());
-
+  const shutdownSignal = createShutdownSignal();
   const server = await createServer(settings);
   const url = await server.listen({host: settings.host, port: settings.port});
   logger.info(`Listening on ${url}`);
-  await runElection(settings, shutdownController.signal);
+  await runElection(settings, shutdownSignal);
 
   await rejectAfterTimeout(server.close(), SERVER_CLOSE_TIMEOUT_MS).catch(() =>
     logger.warn('Stopped with HTTP requests in progress.'),

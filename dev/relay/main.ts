@@ -67,7 +67,7 @@ async function runWithFakes(): Promise<void> {
   const environment = await startFakeEnvironment();
   environment.pushBehavior.onPush = printPush;
   try {
-    const relay = await environment.startRelay({PORT: process.env.PORT ?? '0', POLL_INTERVAL_SECONDS: '1'});
+    const relay = await environment.startRelay({PORT: String(process.env.PORT ?? 0), POLL_INTERVAL_SECONDS: '1'});
     relay.child.stdout?.pipe(process.stdout);
     await subscribeSampleDevices(relay.url);
     await issueTypedAlerts(environment.feed);

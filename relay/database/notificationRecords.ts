@@ -61,12 +61,13 @@ export async function saveRecords(database: Database, groups: readonly DeviceGro
   await database.query(
     `insert into notification_records (subscription_id, expires_at, records)
      select unnest(string_to_array(ids, ',')::bigint[]), to_timestamp(expiration_ms / 1000), records
-     from unnest($1::text[], $2::float8[], $3::text[]) as device_groups (ids, expiration_ms, records)
+     from unnest($1::text[], $2::float8[], string_to_array($3, chr(10))) as groups (ids, expiration_ms, records)
      on conflict (subscription_id) do update set expires_at = excluded.expires_at, records = excluded.records`,
     [
       groups.map(({subscriptionIds}) => subscriptionIds.join(',')),
       groups.map(({records}) => getExpirationTime(records)),
-      groups.map(({records}) => JSON.stringify(records)),
+      // One line for each group. Escaping JSON as array elements takes five times as long.
+      groups.map(({records}) => JSON.stringify(records)).join('\n'),
     ],
   );
 }

@@ -4,6 +4,7 @@ import type {SubscriptionId} from 'relay/database/subscriptions';
 import {enqueuePushJobs, type QueueEntry} from 'relay/delivery/queue';
 import {MAX_BATCH_SIZE} from 'relay/gorush/request';
 import type {Platform} from 'relay/pushToken';
+import type {AlertCategory} from 'types/alert';
 import type {AlertIndex, AlertNotification} from 'weather/alerts/notification/alertIndex';
 import {type NotificationPlan, planNotifications} from 'weather/alerts/notification/plan';
 
@@ -41,17 +42,14 @@ function splitIntoJobs({alert, record, platform, subscriptionIds}: PushGroup): Q
 export async function enqueueNotifications(
   database: Database,
   ids: readonly SubscriptionId[],
-  getAlertIndex: () => AlertIndex,
+  alertIndex: AlertIndex,
+  onlyCategory?: AlertCategory,
 ): Promise<void> {
-  if (ids.length === 0) {
-    return;
-  }
   const groups = await findDeviceGroups(database, ids);
-  const alertIndex = getAlertIndex();
   const now = Date.now();
   const plans = groups.map(group => ({
     ...group,
-    ...planNotifications({alertIndex, monitoredZones: group.zones, records: group.records, now}),
+    ...planNotifications({alertIndex, monitoredZones: group.zones, records: group.records, now, onlyCategory}),
   }));
   const changedGroups = plans.filter(({hasRecordChanges}) => hasRecordChanges);
   await saveRecords(database, changedGroups);

@@ -29,7 +29,7 @@ export function createFanOut(session: LeaderSession, getAlertIndex: () => AlertI
   async function scanChunk(scan: ZoneScan): Promise<void> {
     const lastIdOfFullChunk = await session.runExclusive(async database => {
       const ids = await findZoneSubscriberIds(database, scan.zoneKey, scan.afterId, CHUNK_SIZE);
-      await enqueueNotifications(database, ids, getAlertIndex);
+      await enqueueNotifications(database, ids, getAlertIndex(), scan.onlyCategory);
       return ids[CHUNK_SIZE - 1];
     });
     // If a poll has restarted the zone meanwhile, `pendingScans` has a new object for it, which neither branch affects.
@@ -59,7 +59,9 @@ export function createFanOut(session: LeaderSession, getAlertIndex: () => AlertI
   function checkChangedSubscriptions(): Promise<void> {
     return session.runExclusive(async database => {
       const ids = await dequeueSubscriptionChanges(database, CHUNK_SIZE);
-      await enqueueNotifications(database, ids, getAlertIndex);
+      if (ids.length > 0) {
+        await enqueueNotifications(database, ids, getAlertIndex());
+      }
     });
   }
 

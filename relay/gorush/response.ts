@@ -64,13 +64,16 @@ export function parsePushResponse(body: unknown, recipients: readonly Recipient[
   if (counts < recipients.length) {
     return createBatchFailures(recipients, 'transient', 'The platform is disabled on the push server');
   }
+  if (logs.length === 0) {
+    return [];
+  }
   const errorsByToken = new Map(logs.map(({token, error}) => [token, error]));
   const failures = recipients.flatMap(recipient => {
     const error = errorsByToken.get(recipient.deviceToken) ?? errorsByToken.get(maskToken(recipient.deviceToken));
     return error === undefined ? [] : [createTokenFailure(recipient, error)];
   });
   // When the FCM client refuses a batch, the only log entry has an empty token.
-  return logs.length > 0 && failures.length === 0
+  return failures.length === 0
     ? createBatchFailures(recipients, 'batchRejected', 'The push server reported a failure that names no token')
     : failures;
 }

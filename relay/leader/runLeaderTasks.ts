@@ -11,8 +11,8 @@ import type {RelaySettings} from 'relay/settings';
 import {logger} from 'utils/logger';
 import {HOUR_MS, SECOND_MS} from 'utils/time';
 
-/** The HTTP API has another pool, so that no volume of requests can take the connections of a delivery. */
-const CONNECTION_COUNT = 10;
+/** Each queue listens on one. The HTTP API has another pool, so no volume of requests can take these connections. */
+const CONNECTION_COUNT = 7;
 
 /** These checks also keep the leader's session from timing out. */
 const SUBSCRIPTION_CHECK_INTERVAL_MS = 250;
@@ -64,6 +64,7 @@ export async function runLeaderTasks(
   const workers = startWorkers({settings, session, pool, getAlertIndex});
   try {
     await Promise.all([
+      // Covers the stored alerts while a slow first poll is still in progress.
       fanOut.checkChangedZones(),
       firstPoll.then(() => repeatPoll(poller, fanOut, session, signal)),
       repeatTask(fanOut.checkChangedSubscriptions, SUBSCRIPTION_CHECK_INTERVAL_MS, signal),

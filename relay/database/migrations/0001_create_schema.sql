@@ -5,7 +5,7 @@ create table subscriptions (
   token text collate "C" not null unique,
   platform text not null generated always as (split_part(token, ':', 1)) stored,
   -- ZoneCodes[] as JSON.
-  zones text not null,
+  zones text collate "C" not null,
   last_seen_on date not null default current_date
 );
 
@@ -30,7 +30,7 @@ create table notification_records (
   subscription_id bigint primary key,
   expires_at timestamptz not null,
   -- NotificationRecord[] as JSON.
-  records text not null
+  records text collate "C" not null
 );
 
 -- Has exactly one row.

@@ -1,4 +1,4 @@
-import type {Alert} from 'types/alert';
+import type {Alert, AlertCategory} from 'types/alert';
 import type {ZoneCodes} from 'types/location';
 import {
   type AlertIndex,
@@ -21,6 +21,8 @@ interface NotificationInput {
   monitoredZones: readonly ZoneCodes[];
   records: readonly NotificationRecord[];
   now: number;
+  /** Leaves the alerts of all other categories, unrecorded, to a later call. */
+  onlyCategory?: AlertCategory;
 }
 
 export interface NotificationPlan {
@@ -59,11 +61,14 @@ function mergeByEvent(notifications: AlertNotification[]): AlertNotification[] {
  * Decides what one device is notified of. Devices with equal `monitoredZones` and `records` can share one call, and
  * the cost depends only on the alerts for those zones.
  */
-export function planNotifications({alertIndex, monitoredZones, records, now}: NotificationInput): NotificationPlan {
-  const candidates = findCandidates(alertIndex, monitoredZones);
-  const activeRecords = candidates.map(({record}) => record);
+export function planNotifications(input: NotificationInput): NotificationPlan {
+  const {alertIndex, monitoredZones, records, now, onlyCategory} = input;
+  const allCandidates = findCandidates(alertIndex, monitoredZones);
+  const activeRecords = allCandidates.map(({record}) => record);
+  const candidates = allCandidates.filter(({alert}) => !onlyCategory || alert.category === onlyCategory);
   const unexpiredRecords = removeExpiredRecords(records, now);
-  const nextRecords = limitRecords(activeRecords.reduce(mergeRecord, unexpiredRecords), activeRecords);
+  const mergedRecords = candidates.map(({record}) => record).reduce(mergeRecord, unexpiredRecords);
+  const nextRecords = limitRecords(mergedRecords, activeRecords);
   return {
     notifications: mergeByEvent(candidates.filter(candidate => isNotificationDue(candidate, unexpiredRecords))),
     records: nextRecords,
