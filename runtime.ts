@@ -7,18 +7,24 @@ import {type AppStorage, openAppStorage} from 'storage/appStorage';
 /** `denied` and `undetermined` are permission states. `unavailable` means that the last read failed or timed out. */
 export type PositionStatus = 'denied' | 'undetermined' | 'locating' | 'available' | 'unavailable';
 
+interface PositionState {
+  status: PositionStatus;
+  /** Epoch milliseconds of the last successful read. */
+  readAt: number | null;
+}
+
 /** The app's state outside React. */
 export interface Runtime {
   services: DeviceServices;
   storage: AppStorage;
   queryClient: QueryClient;
-  positionStatus: StoreApi<PositionStatus>;
+  position: StoreApi<PositionState>;
 }
 
 async function createRuntime(services: DeviceServices): Promise<Runtime> {
   const [storage, permission] = await Promise.all([
     openAppStorage(services.keyValueStore),
-    services.position.getPermission(),
+    services.position.getPermission().catch(() => 'unavailable' as const),
   ]);
   return {
     services,
@@ -29,7 +35,10 @@ async function createRuntime(services: DeviceServices): Promise<Runtime> {
         queries: {retry: false, retryOnMount: false, networkMode: 'always', refetchOnWindowFocus: false},
       },
     }),
-    positionStatus: createStore<PositionStatus>(() => (permission === 'granted' ? 'locating' : permission)),
+    position: createStore<PositionState>(() => ({
+      status: permission === 'granted' ? 'locating' : permission,
+      readAt: null,
+    })),
   };
 }
 

@@ -1,8 +1,10 @@
 import {useMemo} from 'react';
+import {useStore} from 'zustand';
 
 import {useIsOnline} from 'hooks/useDeviceState';
 import {useNow} from 'hooks/useNow';
 import {type ManualRefresh, useManualRefresh} from 'hooks/useRefresh';
+import {useRuntime} from 'hooks/useRuntime';
 import {type SourceResult, useSource} from 'hooks/useSource';
 import {isFresh} from 'network/queries/cache';
 import {ALERT_SOURCES} from 'network/queries/refresh';
@@ -10,6 +12,7 @@ import {UNKNOWN_POSITION} from 'storage/locations';
 import type {SavedLocation} from 'types/location';
 import {MINUTE_MS} from 'utils/time';
 import {type LocationAlerts, selectLocationAlerts} from 'weather/alerts/locationAlerts';
+import {getExactCoordinates} from 'weather/coverage';
 
 /** Longer than the poll interval. An older response no longer shows that there are no other alerts. */
 const MAX_CHECK_AGE_MS = 3 * MINUTE_MS;
@@ -48,7 +51,9 @@ export function useAlerts(location: SavedLocation = NULL_LOCATION): AlertsResult
   const zone = useSource(location, 'zoneAlerts');
   const isOnline = useIsOnline();
   const now = useNow();
-  const {coordinates, area, isCurrent} = location;
+  const {area} = location;
+  const coordinates = getExactCoordinates(location);
+  const isLocating = useStore(useRuntime().position, ({status}) => status === 'locating' && location.isCurrent);
   const lists = useMemo(
     () =>
       selectLocationAlerts({
@@ -60,9 +65,8 @@ export function useAlerts(location: SavedLocation = NULL_LOCATION): AlertsResult
       }),
     [point.snapshot, zone.snapshot, coordinates, area, now],
   );
-  const enabledSources = [coordinates && point, area && zone].filter(source => source !== null);
+  const enabledSources = [location.coordinates && point, area && zone].filter(source => source !== null);
   const checkedAt = getCheckTime(enabledSources);
-  const isLocating = isCurrent && !coordinates && point.statusWithoutData === 'loading';
 
   function getStatus(): AlertsResult['status'] {
     if (!isOnline) {

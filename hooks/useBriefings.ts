@@ -55,10 +55,7 @@ export function useBriefingPreview(
   const {timeZone} = useTimeFormat(location);
   const deviceTimeZone = useTimeFormat().timeZone;
   const deliveryTime = useClockValue(now => getNextDailyTime({time, timeZone: deviceTimeZone}, now));
-  const content = createBriefingContent(
-    {period, location, timeZone, forecast: snapshot?.data, grid, tempUnit},
-    deliveryTime,
-  );
+  const content = createBriefingContent({period, location, timeZone, forecast: snapshot, grid, tempUnit}, deliveryTime);
   const statusWithoutText = isOutsideCoverage(location) ? 'noForecast' : statusWithoutData;
   return {...content, deliveryTime, status: content.forecastPeriod ? 'ready' : statusWithoutText, retry};
 }

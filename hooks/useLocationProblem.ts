@@ -8,7 +8,7 @@ export type LocationProblem = 'noLocation' | 'notCovered' | 'noPosition';
 
 /** Returns the reason why no weather at all can be shown for `location`, or null. */
 export function useLocationProblem(location: SavedLocation | undefined): LocationProblem | null {
-  const isPositionUnavailable = useStore(useRuntime().positionStatus, status => status === 'unavailable');
+  const isPositionUnavailable = useStore(useRuntime().position, ({status}) => status === 'unavailable');
   if (!location) {
     return 'noLocation';
   }

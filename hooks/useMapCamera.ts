@@ -3,10 +3,13 @@ import {useMemo, useState} from 'react';
 import type {MapPadding} from 'services/mapView';
 import type {Coordinates} from 'types/location';
 import type {MapBounds, MapCamera, Size, Viewport} from 'types/map';
+import {getDistanceKm} from 'utils/coordinates';
 import {fitCamera, projectBounds} from 'weather/radar/mercator';
 
 /** Shows about 200 km to each side, which a storm crosses in three or four hours. */
 const INITIAL_ZOOM = 7;
+/** The position of a moving phone changes every minute, which must not undo the user's pan and zoom each time. */
+const MAX_MARKER_DRIFT_KM = 15;
 
 interface MapCameraControl {
   /** The `camera` prop of the map. */
@@ -22,11 +25,11 @@ function createCameras(center: Coordinates): {requested: MapCamera; actual: MapC
   return {requested: camera, actual: camera};
 }
 
-/** Centers a map on `center` whenever that changes. The viewport is known before the map reports it. */
+/** Centers a map on `center` whenever that moves far. The viewport is known before the map reports it. */
 export function useMapCamera(center: Coordinates, {width, height}: Size, {top, bottom}: MapPadding): MapCameraControl {
   const [{requested, actual}, setCameras] = useState(() => createCameras(center));
   const recenter = (): void => setCameras(createCameras(center));
-  if (requested.center !== center) {
+  if (getDistanceKm(requested.center, center) > MAX_MARKER_DRIFT_KM) {
     recenter();
   }
 

@@ -4,6 +4,7 @@ import {useLocations} from 'hooks/useLocations';
 import {useIsChannelBlocked} from 'hooks/useNotificationPermissions';
 import {useHasPositionPermission} from 'hooks/usePosition';
 import {useRuntime} from 'hooks/useRuntime';
+import {getMonitoredZones} from 'notifications/alerts/monitoredZones';
 import {requestNotificationPermission} from 'notifications/permissions';
 import {updateLocation} from 'storage/locations';
 import {updateSettings} from 'storage/settings';
@@ -46,10 +47,10 @@ export function useMonitoringStatus(): MonitoringStatus {
   if (areWarningsBlocked) {
     return 'blocked';
   }
-  return monitoredLocations.some(location => location.area !== null) ? (mode ?? 'starting') : 'unresolved';
+  return getMonitoredZones(monitoredLocations).length > 0 ? (mode ?? 'starting') : 'unresolved';
 }
 
-/** True when the current location is monitored, but has no zones because the location permission has been revoked. */
+/** True when the current location is monitored, but cannot be followed without the location permission. */
 export function useIsCurrentLocationPaused(): boolean {
   const hasPermission = useHasPositionPermission();
   return useLocations().some(({isCurrent, monitorAlerts}) => isCurrent && monitorAlerts && !hasPermission);

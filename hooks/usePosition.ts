@@ -3,17 +3,16 @@ import {useStore} from 'zustand';
 import {useRuntime} from 'hooks/useRuntime';
 import {requestPosition} from 'network/queries/position';
 import type {PositionStatus} from 'runtime';
-import type {PermissionStatus} from 'services/deviceServices';
 
 export function usePositionStatus(): PositionStatus {
-  return useStore(useRuntime().positionStatus);
+  return useStore(useRuntime().position, ({status}) => status);
 }
 
 export function useHasPositionPermission(): boolean {
-  return useStore(useRuntime().positionStatus, status => status !== 'denied' && status !== 'undetermined');
+  return useStore(useRuntime().position, ({status}) => status !== 'denied' && status !== 'undetermined');
 }
 
-export function useRequestPosition(): () => Promise<PermissionStatus> {
+export function useRequestPosition(): () => Promise<{isGranted: boolean}> {
   const runtime = useRuntime();
   return () => requestPosition(runtime);
 }

@@ -4,14 +4,12 @@ import {useIsForeground, useIsOnline} from 'hooks/useDeviceState';
 import {useSelectedLocation} from 'hooks/useLocations';
 import {useRuntime} from 'hooks/useRuntime';
 import {useSetting} from 'hooks/useSettings';
+import {startPolling} from 'network/queries/polling';
 import {updatePosition} from 'network/queries/position';
-import {pollWeather, type RefreshOptions, refreshWeather} from 'network/queries/refresh';
+import {type RefreshOptions, refreshWeather} from 'network/queries/refresh';
 import type {Runtime} from 'runtime';
 import type {SavedLocation} from 'types/location';
-import {MINUTE_MS} from 'utils/time';
 import {showToast} from 'utils/toast';
-
-const POLL_INTERVAL_MS = MINUTE_MS;
 
 /** Shows one toast however many requests fail. Offline, the offline bar explains the failure instead. */
 export async function refreshWithToast(
@@ -25,17 +23,6 @@ export async function refreshWithToast(
   }
 }
 
-function startPolling(runtime: Runtime, locationId: string): () => void {
-  const {clock} = runtime.services;
-  let lastPollTime = clock.getTime();
-  return clock.subscribe(() => {
-    if (Math.abs(clock.getTime() - lastPollTime) >= POLL_INTERVAL_MS) {
-      lastPollTime = clock.getTime();
-      void pollWeather(runtime, locationId);
-    }
-  });
-}
-
 /** Keeps the position and the selected location current while the app is in the foreground. Call it once. */
 export function useAutomaticRefresh(): void {
   const runtime = useRuntime();
@@ -43,6 +30,7 @@ export function useAutomaticRefresh(): void {
   const isOnline = useIsOnline();
   const tempUnit = useSetting('tempUnit');
   const {id: locationId, coordinates} = useSelectedLocation() ?? {};
+  const hasCoordinates = Boolean(coordinates);
 
   useEffect(() => {
     if (isForeground) {
@@ -50,14 +38,14 @@ export function useAutomaticRefresh(): void {
     }
   }, [runtime, isForeground]);
 
-  // Also runs after a reconnection, a move and a change of tempUnit, which selects the narrative text.
+  // Also runs after a reconnection, the first position and a change of tempUnit, which selects the narrative text.
   useEffect(() => {
     if (!isForeground || !locationId) {
       return undefined;
     }
     void refreshWithToast(runtime, [locationId]);
     return startPolling(runtime, locationId);
-  }, [runtime, isForeground, locationId, isOnline, coordinates, tempUnit]);
+  }, [runtime, isForeground, locationId, isOnline, hasCoordinates, tempUnit]);
 }
 
 export interface ManualRefresh {

@@ -38,7 +38,7 @@ export function useSource<Name extends SourceName>(
 ): SourceResult<SourceData<Name>> {
   const runtime = useRuntime();
   const isOnline = useIsOnline();
-  const isLocating = useStore(runtime.positionStatus, status => !location.coordinates && status === 'locating');
+  const isLocating = useStore(runtime.position, ({status}) => !location.coordinates && status === 'locating');
   const options = getSourceQuery(runtime, location, name);
   const {data, error, errorUpdatedAt, dataUpdatedAt} = useQuery({...options, enabled: options.enabled && isEnabled});
 

@@ -18,6 +18,11 @@ async function sendRequest(replies, config = {}) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
+test('a request carries no cookies', async () => {
+  const {requests} = await sendRequest([{}]);
+  expect(requests[0].config.withCredentials).toBe(false);
+});
+
 test('a request carries the given headers', async () => {
   const {client, requests} = createStubClient(() => ({}), {'User-Agent': 'Fairvane/1.0'});
   await client.get(RESOURCE_URL);

@@ -46,7 +46,14 @@ function preventSecondRateLimitRetry(_retryCount: number, error: AxiosError, con
 
 /** Creates the client for all providers. The retry rules apply to every method, so each request must be idempotent. */
 export function createHttpClient({headers, adapter}: HttpClientOptions = {}): AxiosInstance {
-  const client = axios.create({headers, adapter, timeout: TIMEOUT_MS, transitional: {clarifyTimeoutError: true}});
+  const client = axios.create({
+    headers,
+    adapter,
+    timeout: TIMEOUT_MS,
+    // React Native stores and sends cookies by default, which would let a provider identify the installation.
+    withCredentials: false,
+    transitional: {clarifyTimeoutError: true},
+  });
   axiosRetry(client, {
     retries: MAX_RETRY_COUNT,
     shouldResetTimeout: true,

@@ -55,12 +55,12 @@ test('the current location is checked by its stored zones, without reading the p
   await updatePosition(await startProcess(device));
   await jest.advanceTimersByTimeAsync(0);
   await issueAlerts(device, [tornadoWarning]);
-  const getCoordinates = jest.spyOn(device.position, 'getCoordinates');
+  const getPosition = jest.spyOn(device.position, 'getPosition');
 
   await runBackgroundProcess(device);
 
   expect(getDeliveredTitles(device)).toEqual(['Tornado Warning']);
-  expect(getCoordinates).not.toHaveBeenCalled();
+  expect(getPosition).not.toHaveBeenCalled();
 });
 
 describe('a process that cannot read the locations', () => {

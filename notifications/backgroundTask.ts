@@ -4,9 +4,15 @@ import {getProcessState} from 'notifications/processState';
 import {tryOperation} from 'notifications/tryOperation';
 import type {Runtime} from 'runtime';
 import type {AppStorage} from 'storage/appStorage';
+import {UNKNOWN_POSITION, updateLocation} from 'storage/locations';
+import {CURRENT_LOCATION_ID} from 'types/location';
 
 /** The work of the periodic background task. The system can end the process as soon as the promise resolves. */
 export async function runBackgroundTask(runtime: Runtime): Promise<void> {
+  // The process can outlive the last visit. Background work uses the stored zone codes and never the position.
+  if (!runtime.services.lifecycle.isForeground()) {
+    updateLocation(runtime.storage.locations, CURRENT_LOCATION_ID, UNKNOWN_POSITION);
+  }
   await Promise.all([updateAlertDelivery(runtime), refreshBriefings(runtime)]);
   await runtime.storage.flush();
 }

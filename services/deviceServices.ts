@@ -41,11 +41,17 @@ export interface Connectivity {
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
+export interface Position {
+  coordinates: Coordinates;
+  /** The radius of uncertainty. It is several kilometers when the user allows only an approximate location. */
+  errorKm: number;
+}
+
 export interface PositionProvider {
   getPermission: () => Promise<PermissionStatus>;
   requestPermission: () => Promise<PermissionStatus>;
   /** Rejects when location services are off. The caller applies the timeout. */
-  getCoordinates: () => Promise<Coordinates>;
+  getPosition: () => Promise<Position>;
 }
 
 export interface SystemActions {

@@ -1,3 +1,5 @@
+import {shallow} from 'zustand/vanilla/shallow';
+
 import {parseRecords, type PersistentStore, type StoredFormat} from 'storage/persistentStore';
 import {
   type Coordinates,
@@ -16,7 +18,7 @@ export type LocationStore = PersistentStore<SavedLocation[]>;
 type NamedPlace = Pick<Place, 'name' | 'coordinates'>;
 
 /** The values of the memory-only fields of the current location while its position is unknown. */
-export const UNKNOWN_POSITION = {coordinates: null, grid: null, pointCheckedAt: null};
+export const UNKNOWN_POSITION = {coordinates: null, isPositionUncertain: true, grid: null, pointCheckedAt: null};
 
 const INITIAL_CURRENT_LOCATION: SavedLocation = {
   id: CURRENT_LOCATION_ID,
@@ -48,6 +50,7 @@ export function createSavedLocation(place: NamedPlace, now: number): SavedLocati
     id: createId(),
     name: place.name,
     isCurrent: false,
+    isPositionUncertain: false,
     createdAt: new Date(now).toISOString(),
     coordinates: roundCoordinates(place.coordinates, 4),
   };
@@ -57,11 +60,12 @@ export function findLocation(store: LocationStore, locationId: string): SavedLoc
   return store.getState().find(location => location.id === locationId);
 }
 
-/** Does nothing when the location has been deleted. */
+/** Does nothing when the location has been deleted or already has these values. */
 export function updateLocation(store: LocationStore, locationId: string, changes: Partial<SavedLocation>): void {
-  store.update(locations =>
-    locations.map(location => (location.id === locationId ? {...location, ...changes} : location)),
-  );
+  const location = findLocation(store, locationId);
+  if (location && !shallow(location, {...location, ...changes})) {
+    store.update(locations => locations.with(locations.indexOf(location), {...location, ...changes}));
+  }
 }
 
 export function countSavedLocations(locations: SavedLocation[]): number {

@@ -60,14 +60,15 @@ function serializeValue<Value>(value: Value, {version, redact}: StoredFormat<Val
 
 /**
  * Loads one entry into memory. Text that could not be parsed in full is copied to `<key>.unreadable` before the first
- * write. After a failed read the entry is never written, because its content is unknown.
+ * write. After two failed reads the entry is never written, because its content is unknown.
  */
 export async function openPersistentStore<Value>(
   keyValueStore: KeyValueStore,
   format: StoredFormat<Value>,
   onWriteFailure: () => void,
 ): Promise<PersistentStore<Value>> {
-  const [read] = await Promise.allSettled([keyValueStore.getItem(format.key)]);
+  const readText = (): Promise<string | null> => keyValueStore.getItem(format.key);
+  const [read] = await Promise.allSettled([readText().catch(readText)]);
   const originalText = read.status === 'fulfilled' ? read.value : null;
   const {value, isComplete} = parseText(originalText, format);
   const {setState, ...store} = createStore(() => value);

@@ -36,7 +36,7 @@ export interface ForecastPoint {
   grid: GridCell | null;
 }
 
-/** For the current location, `coordinates`, `grid` and `pointCheckedAt` exist in memory only. */
+/** For the current location, `coordinates`, `isPositionUncertain`, `grid` and `pointCheckedAt` exist in memory only. */
 export const savedLocationSchema = z.object({
   id: z.string().min(1),
   name: z.string().min(1),
@@ -45,7 +45,11 @@ export const savedLocationSchema = z.object({
   createdAt: timestampSchema,
   /** Rounded to 4 decimals. Null for the current location until the position has been read. */
   coordinates: coordinatesSchema.nullable(),
+  /** True while the `coordinates` of the current location are approximate or several minutes old. */
+  isPositionUncertain: z.boolean().optional(),
   area: serviceAreaSchema.nullable(),
+  /** The zones by which the current location stays monitored until the point lookup names its next `area`. */
+  previousZones: zoneCodesSchema.nullish(),
   grid: gridCellSchema.nullable(),
   /** When the point lookup last answered for `coordinates`. With a null `area`, the answer was "not covered". */
   pointCheckedAt: timestampSchema.nullable(),

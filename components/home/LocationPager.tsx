@@ -57,6 +57,8 @@ export function LocationPager({locations, selectedIndex, onSelect}: LocationPage
   const swipe = usePanGesture({
     testID: 'location-swipe',
     enabled: locations.length > 1,
+    // @ts-expect-error The types have it as a prop of GestureDetector, which loses it on each configuration update.
+    touchAction: 'pan-y',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE],
     onActivate: () => scheduleOnRN(setIsSwiping, true),
@@ -70,7 +72,7 @@ export function LocationPager({locations, selectedIndex, onSelect}: LocationPage
   const trackStyle = useAnimatedStyle(() => ({transform: [{translateX: -position.get() * width}]}));
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe}>
       <View collapsable={false} style={styles.viewport}>
         <Animated.View style={[{flex: 1, width: width * locations.length}, trackStyle]}>
           {locations.map(

@@ -7,7 +7,7 @@ import {AlertBanner} from 'components/alerts/AlertBanner';
 import {CardBoundary} from 'components/content/CardBoundary';
 import {PullToRefresh} from 'components/content/PullToRefresh';
 import {CollapsingTopBar} from 'components/home/CollapsingTopBar';
-import {FreshnessNotice} from 'components/home/FreshnessNotice';
+import {WeatherFreshnessNotice} from 'components/forecast/FreshnessNotice';
 import {SkyHeader} from 'components/home/SkyHeader';
 import {WeatherCards} from 'components/home/WeatherCards';
 import type {LocationProps} from 'components/locations/locationProps';
@@ -51,11 +51,16 @@ export function WeatherPage({location, isActive}: PageProps): ReactNode {
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{flexGrow: 1, backgroundColor: colors.background}}
         refreshControl={
-          <PullToRefresh {...manualRefresh} tintColor={colors.onSky} progressViewOffset={topBarHeight} />
+          <PullToRefresh
+            {...manualRefresh}
+            tintColor={colors.onSky}
+            progressViewOffset={topBarHeight}
+            style={{zIndex: 1}}
+          />
         }>
         <SkyHeader location={location} topBarHeight={topBarHeight} scrollOffset={scrollOffset} />
         <View style={styles.cards}>
-          <FreshnessNotice location={location} />
+          <WeatherFreshnessNotice location={location} />
           <UndeliverableAlertsNotice />
           <CardBoundary title="Alerts">
             <AlertBanner location={location} />

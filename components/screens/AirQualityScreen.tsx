@@ -9,7 +9,7 @@ import {Card, CardTitle} from 'components/content/Card';
 import {LocationGuard} from 'components/details/LocationGuard';
 import {MissingSourceState} from 'components/details/MissingSourceState';
 import {SourceScrollView} from 'components/details/SourceScrollView';
-import {StaleSourceNotice} from 'components/details/StaleSourceNotice';
+import {SourceFreshnessNotice} from 'components/forecast/FreshnessNotice';
 import {TextCardSkeleton} from 'components/details/TextCardSkeleton';
 import type {LocationProps} from 'components/locations/locationProps';
 import {useAirQuality} from 'hooks/useAirQuality';
@@ -34,7 +34,7 @@ function AirQualityCards({location}: LocationProps): ReactNode {
   }
   return (
     <>
-      <StaleSourceNotice location={location} source="airQuality" />
+      <SourceFreshnessNotice location={location} source="airQuality" />
       <AirQualityReadingCard location={location} reading={reading} />
       <Card>
         {forecastTitle}

@@ -4,9 +4,9 @@ import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {BriefingCard} from 'components/briefing/BriefingCard';
 import {LIMIT_MESSAGE} from 'components/briefing/briefingText';
 import {DeliveryNotice} from 'components/briefing/DeliveryNotice';
+import {AddButton} from 'components/content/AddButton';
 import {Button} from 'components/content/Button';
 import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
-import {IconButton} from 'components/content/IconButton';
 import {Notice} from 'components/content/Notice';
 import {TabScreen, TabScrollView} from 'components/content/Screen';
 import {LocationProblemState} from 'components/locations/LocationProblemState';
@@ -47,18 +47,11 @@ export function BriefingScreen(): ReactNode {
     navigation.navigate('BriefingEditor', {briefingId});
   }
 
-  const addProps = {'aria-label': 'Add a briefing', label: 'Add', disabled: isAtLimit, onPress: openEditor};
   return (
     <TabScreen
       title="Briefing"
       subtitle={isLargeText ? undefined : 'The day’s weather, when you want it'}
-      action={
-        isLargeText ? (
-          <IconButton icon="add-circle" size={44} {...addProps} />
-        ) : (
-          <Button variant="pill" icon="add" {...addProps} />
-        )
-      }>
+      action={<AddButton label="Add a briefing" disabled={isAtLimit} onPress={openEditor} />}>
       <TabScrollView>
         {briefings.length === 0 && <NoBriefingsState onAdd={openEditor} />}
         {briefings.some(briefing => briefing.enabled) && <DeliveryNotice />}

@@ -11,7 +11,7 @@ import {LocationGuard} from 'components/details/LocationGuard';
 import {MissingSourceState} from 'components/details/MissingSourceState';
 import {SourceScrollView} from 'components/details/SourceScrollView';
 import {TextCardSkeleton} from 'components/details/TextCardSkeleton';
-import {FreshnessNotice} from 'components/home/FreshnessNotice';
+import {WeatherFreshnessNotice} from 'components/forecast/FreshnessNotice';
 import type {LocationProps} from 'components/locations/locationProps';
 import {useForecastDays} from 'hooks/useForecastDays';
 import {useRootNavigation} from 'hooks/useRootNavigation';
@@ -22,7 +22,7 @@ function DayCards({location, day}: DayProps): ReactNode {
   const chartDay = useDeferredValue<DayProps['day'] | null>(day, null);
   return (
     <>
-      <FreshnessNotice location={location} />
+      <WeatherFreshnessNotice location={location} />
       <NarrativeCard location={location} day={day} />
       <CardBoundary title="Hourly forecast">
         {chartDay ? <ChartsCard location={location} day={chartDay} /> : <ChartsCardSkeleton />}

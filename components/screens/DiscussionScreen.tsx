@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {LocationGuard} from 'components/details/LocationGuard';
 import {MissingSourceState, RetryState} from 'components/details/MissingSourceState';
 import {SourceScrollView} from 'components/details/SourceScrollView';
-import {StaleSourceNotice} from 'components/details/StaleSourceNotice';
+import {SourceFreshnessNotice} from 'components/forecast/FreshnessNotice';
 import {TextCardSkeleton} from 'components/details/TextCardSkeleton';
 import {DiscussionCards} from 'components/discussion/DiscussionCards';
 import type {LocationProps} from 'components/locations/locationProps';
@@ -22,7 +22,7 @@ function LatestDiscussion({location}: LocationProps): ReactNode {
   }
   return (
     <>
-      <StaleSourceNotice location={location} source="discussion" />
+      <SourceFreshnessNotice location={location} source="discussion" />
       {snapshot.data ? (
         <DiscussionCards location={location} discussion={snapshot.data} />
       ) : (

@@ -43,7 +43,7 @@ export function FirstRunScreen({navigation}: RootScreenProps<'FirstRun'>): React
   const [isRequesting, startRequest] = useTransition();
 
   async function continueWithPosition(): Promise<void> {
-    if ((await requestPosition()) === 'granted') {
+    if ((await requestPosition()).isGranted) {
       showLocation(CURRENT_LOCATION_ID);
     } else {
       navigation.navigate('AddLocation');

@@ -3,8 +3,7 @@ import {type ReactNode, useState} from 'react';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import {Button} from 'components/content/Button';
-import {IconButton} from 'components/content/IconButton';
+import {AddButton} from 'components/content/AddButton';
 import {Notice} from 'components/content/Notice';
 import {PullToRefresh} from 'components/content/PullToRefresh';
 import {TabScreen} from 'components/content/Screen';
@@ -18,7 +17,7 @@ import {useLocations} from 'hooks/useLocations';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import {useRuntime} from 'hooks/useRuntime';
 import {countSavedLocations, isLocationLimitReached, moveLocation} from 'storage/locations';
-import {CARD_GAP, SCREEN_MARGIN, useIsLargeText} from 'theme';
+import {CARD_GAP, SCREEN_MARGIN} from 'theme';
 import {MAX_SAVED_LOCATIONS} from 'types/location';
 
 interface LocationListProps {
@@ -65,26 +64,22 @@ function LocationList({onOpenMenu}: LocationListProps): ReactNode {
   );
 }
 
-/** With large text it is an icon, so that the title beside it stays on one line. */
-function AddLocationButton(): ReactNode {
-  const navigation = useRootNavigation();
-  const props = {disabled: isLocationLimitReached(useLocations()), onPress: () => navigation.navigate('AddLocation')};
-  return useIsLargeText() ? (
-    <IconButton icon="add-circle" size={44} label="Add location" {...props} />
-  ) : (
-    <Button variant="pill" icon="add" label="Add" aria-label="Add location" {...props} />
-  );
-}
-
 export function LocationsScreen(): ReactNode {
   const locations = useLocations();
+  const navigation = useRootNavigation();
   const [menuLocationId, setMenuLocationId] = useState<string>();
   const menuLocation = locations.find(({id}) => id === menuLocationId);
   return (
     <TabScreen
       title="Locations"
       subtitle={`${countSavedLocations(locations)} of ${MAX_SAVED_LOCATIONS} saved`}
-      action={<AddLocationButton />}>
+      action={
+        <AddButton
+          label="Add location"
+          disabled={isLocationLimitReached(locations)}
+          onPress={() => navigation.navigate('AddLocation')}
+        />
+      }>
       <LocationList onOpenMenu={setMenuLocationId} />
       {menuLocation && <LocationMenu location={menuLocation} onClose={() => setMenuLocationId(undefined)} />}
     </TabScreen>

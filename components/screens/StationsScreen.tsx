@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {LocationGuard} from 'components/details/LocationGuard';
 import {MissingSourceState, RetryState} from 'components/details/MissingSourceState';
 import {SourceScrollView} from 'components/details/SourceScrollView';
-import {StaleSourceNotice} from 'components/details/StaleSourceNotice';
+import {SourceFreshnessNotice} from 'components/forecast/FreshnessNotice';
 import {TextCardSkeleton} from 'components/details/TextCardSkeleton';
 import type {LocationProps} from 'components/locations/locationProps';
 import {StationChoiceNotice} from 'components/stations/StationChoiceNotice';
@@ -34,7 +34,7 @@ function StationCards({location}: LocationProps): ReactNode {
   }
   return (
     <>
-      <StaleSourceNotice location={location} source="observation" />
+      <SourceFreshnessNotice location={location} source="observation" />
       <StationInUseCard location={location} />
       <StationChoiceNotice location={location} stations={snapshot.data} />
       <StationList location={location} stations={snapshot.data} />

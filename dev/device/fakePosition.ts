@@ -7,6 +7,7 @@ export interface FakePosition extends PositionProvider {
   promptResult: PermissionStatus;
   /** `disabled` rejects at once and `noSignal` never answers. */
   coordinates: Coordinates | 'disabled' | 'noSignal';
+  errorKm: number;
 }
 
 /** Starts in Wichita, Kansas, before the first permission prompt. */
@@ -15,6 +16,7 @@ export function createFakePosition(): FakePosition {
     permission: 'undetermined',
     promptResult: 'granted',
     coordinates: {lat: 37.687_176, lon: -97.330_053},
+    errorKm: 0.05,
     getPermission: () => Promise.resolve(position.permission),
     requestPermission: () => {
       if (position.permission === 'undetermined') {
@@ -22,12 +24,12 @@ export function createFakePosition(): FakePosition {
       }
       return position.getPermission();
     },
-    getCoordinates: () =>
+    getPosition: () =>
       new Promise((resolve, reject) => {
         if (position.coordinates === 'disabled') {
           reject(new Error('Location services are disabled.'));
         } else if (position.coordinates !== 'noSignal') {
-          resolve(position.coordinates);
+          resolve({coordinates: position.coordinates, errorKm: position.errorKm});
         }
       }),
   };

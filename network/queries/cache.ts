@@ -1,6 +1,8 @@
+import type {QueryFilters} from '@tanstack/react-query';
+
 import type {Runtime} from 'runtime';
 import type {Clock} from 'services/deviceServices';
-import type {Snapshot} from 'types/snapshot';
+import type {Snapshot, SourceName} from 'types/snapshot';
 
 interface SnapshotQuery {
   state: {data: Snapshot<unknown> | undefined};
@@ -20,8 +22,16 @@ export function getLocationQueryKey(locationId: string): readonly unknown[] {
   return ['weather', locationId];
 }
 
+export function getSourceQueryKey(locationId: string, name: SourceName, input: unknown): readonly unknown[] {
+  return [...getLocationQueryKey(locationId), name, input];
+}
+
 /** Deletes the cached and stored weather of a location and cancels its requests. */
-export function discardWeather({queryClient, storage}: Runtime, locationId: string): void {
+export function discardWeather(
+  {queryClient, storage}: Runtime,
+  locationId: string,
+  predicate?: QueryFilters['predicate'],
+): void {
   storage.snapshots.removeLocation(locationId);
-  queryClient.removeQueries({queryKey: getLocationQueryKey(locationId)});
+  queryClient.removeQueries({queryKey: getLocationQueryKey(locationId), predicate});
 }

@@ -1,6 +1,6 @@
 import {isNotFoundError, NoForecastError, NotCoveredError} from 'network/errors';
 import {fetchPoint} from 'network/nws/points';
-import {createStaleTime, discardWeather, isFresh} from 'network/queries/cache';
+import {createStaleTime, discardWeather, getSourceQueryKey, isFresh} from 'network/queries/cache';
 import type {Runtime} from 'runtime';
 import {findLocation, updateLocation} from 'storage/locations';
 import type {Coordinates, ForecastPoint, GridCell, SavedLocation} from 'types/location';
@@ -35,6 +35,14 @@ function hasLeftArea({area}: SavedLocation, point: ForecastPoint | null): boolea
   return area !== null && (area.zones.forecastZone !== zones?.forecastZone || area.zones.county !== zones.county);
 }
 
+/** Keeps the alerts that have already arrived for the new coordinates. */
+function discardPreviousWeather(runtime: Runtime, {id, coordinates}: SavedLocation): void {
+  const pointAlerts = runtime.queryClient
+    .getQueryCache()
+    .find({queryKey: getSourceQueryKey(id, 'pointAlerts', coordinates)});
+  discardWeather(runtime, id, query => query !== pointAlerts || query.state.dataUpdateCount === 0);
+}
+
 /** Looks up the point of a location and stores the result in its record. */
 async function updatePoint(runtime: Runtime, locationId: string, maxAgeMs: number): Promise<void> {
   const {locations} = runtime.storage;
@@ -52,10 +60,11 @@ async function updatePoint(runtime: Runtime, locationId: string, maxAgeMs: numbe
   // For unchanged coordinates, a 404 or a null grid is a fault of the service. It must not end monitoring or forecasts.
   const confirmedPoint = location.pointCheckedAt === null ? null : location;
   if (!confirmedPoint && hasLeftArea(location, point)) {
-    discardWeather(runtime, locationId);
+    discardPreviousWeather(runtime, location);
   }
   updateLocation(locations, locationId, {
     area: point?.area ?? confirmedPoint?.area ?? null,
+    previousZones: null,
     grid: point?.grid ?? confirmedPoint?.grid ?? null,
     pointCheckedAt: new Date(runtime.services.clock.getTime()).toISOString(),
   });

@@ -90,3 +90,18 @@ test('a spot without a forecast is not a failed refresh', async () => {
 
   expect(await completeRefresh(runtime, 'pagoPago')).toEqual({hasFailed: false});
 });
+
+test.each([
+  [false, []],
+  [true, ['forecast']],
+])('with retriesFailures %s, a poll after a failed forecast refresh requests %j', async (retriesFailures, expected) => {
+  const runtime = await createHeadlessRuntime({isCached: true});
+  runtime.services.clock.advanceTime(10 * MINUTE_MS);
+  runtime.services.providers.setFault('forecast', 'timeout');
+  await completeRefresh(runtime, 'denver');
+  runtime.services.providers.requests.length = 0;
+
+  await pollWeather(runtime, 'denver', {retriesFailures});
+
+  expect(listRequestedEndpoints(runtime.services)).toEqual(expected);
+});

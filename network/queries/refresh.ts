@@ -5,7 +5,6 @@ import {refreshPoint} from 'network/queries/point';
 import {getSourceQuery, loadSource} from 'network/queries/sourceQuery';
 import type {Runtime} from 'runtime';
 import {findLocation} from 'storage/locations';
-import type {SavedLocation} from 'types/location';
 import type {SourceName} from 'types/snapshot';
 import {logger} from 'utils/logger';
 import {isOutsideCoverage} from 'weather/coverage';
@@ -80,16 +79,18 @@ export async function refreshWeather(
   return {hasFailed: hasFailed && latestLocation !== undefined && !isOutsideCoverage(latestLocation)};
 }
 
-function hasData(runtime: Runtime, location: SavedLocation, name: SourceName): boolean {
-  return runtime.queryClient.getQueryData(getSourceQuery(runtime, location, name).queryKey) !== undefined;
-}
-
-/** Keeps an open screen current. A weather source without data is left to its Retry button, so its card stays still. */
-export async function pollWeather(runtime: Runtime, locationId: string): Promise<void> {
+/**
+ * Keeps an open screen current. A weather source without data is left to its Retry button, so its card stays still.
+ * One whose refresh failed is requested only with `retriesFailures`, so an outage leaves the rate limit to the alerts.
+ */
+export async function pollWeather(runtime: Runtime, locationId: string, {retriesFailures = false} = {}): Promise<void> {
   const location = findLocation(runtime.storage.locations, locationId);
   if (!location || isOutsideCoverage(location)) {
     return;
   }
-  const sources = getWeatherSources(runtime).filter(name => hasData(runtime, location, name));
+  const sources = getWeatherSources(runtime).filter(name => {
+    const state = runtime.queryClient.getQueryState(getSourceQuery(runtime, location, name).queryKey);
+    return state?.data !== undefined && (retriesFailures || !state.error);
+  });
   await refreshWeather(runtime, locationId, {sources: [...ALERT_SOURCES, ...sources]});
 }

@@ -1,6 +1,6 @@
 import type {QueryFunctionContext} from '@tanstack/react-query';
 
-import {createStaleTime, getLocationQueryKey} from 'network/queries/cache';
+import {createStaleTime, getSourceQueryKey} from 'network/queries/cache';
 import {requestGridCell} from 'network/queries/point';
 import {type SourceContext, SOURCES} from 'network/queries/sources';
 import type {Runtime} from 'runtime';
@@ -37,7 +37,7 @@ export function getSourceQuery<Name extends SourceName>(
   const {services, storage} = runtime;
   const request = SOURCES[name].createRequest(location);
   return {
-    queryKey: [...getLocationQueryKey(location.id), name, request?.input],
+    queryKey: getSourceQueryKey(location.id, name, request?.input),
     queryFn: async ({signal}) => {
       if (!request) {
         throw new Error(`Location "${location.id}" lacks the input of source "${name}".`);

@@ -1,3 +1,4 @@
+import {FAILURES, RETRY_DURATION_MS} from 'tests/support/faults';
 import {getQueries} from 'tests/support/radar';
 import {loadLoop, runRoundTrips, startLoader} from 'tests/support/radarLoader';
 import {MINUTE_MS} from 'utils/time';
@@ -5,17 +6,14 @@ import {MINUTE_MS} from 'utils/time';
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
-test.each([
-  ['radarTimes', '503'],
-  ['radarTimes', 'emptyBody'],
-  ['radarImage', 'timeout'],
-  ['radarImage', 'emptyBody'],
-])('%s with the fault %s fails the radar', async (endpoint, fault) => {
-  const {getStatus} = startLoader(({providers}) => providers.setFault(endpoint, fault));
+describe.each(['radarTimes', 'radarImage'])('a fault of %s', endpoint => {
+  test.each([...FAILURES, 'nulls'])('%s fails the radar', async fault => {
+    const {getStatus} = startLoader(({providers}) => providers.setFault(endpoint, fault));
 
-  await runRoundTrips();
+    await jest.advanceTimersByTimeAsync(RETRY_DURATION_MS);
 
-  expect(getStatus()).toBe('failed');
+    expect(getStatus()).toBe('failed');
+  });
 });
 
 test('after the two newest images fail, no other is requested', async () => {

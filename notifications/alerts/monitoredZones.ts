@@ -1,4 +1,5 @@
 import type {SavedLocation, ZoneCodes} from 'types/location';
+import {getLastKnownZones} from 'weather/coverage';
 
 /**
  * Returns the distinct zones of the monitored locations whose point lookup has answered. They are sorted, so that
@@ -6,10 +7,10 @@ import type {SavedLocation, ZoneCodes} from 'types/location';
  */
 export function getMonitoredZones(locations: readonly SavedLocation[]): ZoneCodes[] {
   const zonesByKey = new Map<string, ZoneCodes>();
-  for (const {monitorAlerts, area} of locations) {
-    if (monitorAlerts && area) {
-      const {forecastZone, county, fireZone} = area.zones;
-      zonesByKey.set([forecastZone, county, fireZone].join(), area.zones);
+  for (const location of locations) {
+    const zones = getLastKnownZones(location);
+    if (location.monitorAlerts && zones) {
+      zonesByKey.set([zones.forecastZone, zones.county, zones.fireZone].join(), zones);
     }
   }
   return [...zonesByKey].sort(([first], [second]) => first.localeCompare(second)).map(([, zones]) => zones);

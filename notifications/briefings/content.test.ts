@@ -21,12 +21,12 @@ const FORECAST = [
   }),
 ];
 
-function createContent(overrides = {}, deliveryTime = MORNING) {
+function createContent({forecast = FORECAST, fetchedAt = MORNING, ...overrides} = {}, deliveryTime = MORNING) {
   const input = {
     period: 'today',
     location: createLocation(),
     timeZone: 'America/Denver',
-    forecast: FORECAST,
+    forecast: {data: forecast, fetchedAt: Date.parse(fetchedAt)},
     tempUnit: 'F',
   };
   return createBriefingContent({...input, ...overrides}, Date.parse(deliveryTime));
@@ -44,7 +44,7 @@ test.each([
 });
 
 test.each([
-  ['no forecast is stored', {forecast: undefined}, MORNING],
+  ['no forecast is stored', {forecast: []}, MORNING],
   ['only the previous night remains', {}, '2026-05-20T00:30:00-06:00'],
 ])('the text asks to open the app when %s', (_description, overrides, deliveryTime) => {
   expect(createContent(overrides, deliveryTime).body).toBe("Open the app for today's forecast");
@@ -80,4 +80,10 @@ test.each([
   const grid = {precipitationMm: [{...dayAndNight, value: 30}], snowMm: [{...dayAndNight, value: 304.8}], iceMm: []};
 
   expect(createContent({forecast, grid, tempUnit}).body).toBe(expectedBody);
+});
+
+test('an old forecast names the day on which it was fetched', () => {
+  expect(createContent({fetchedAt: '2026-05-15T12:00:00-06:00'}).body).toBe(
+    'Today: Sunny, high 78°, 10% rain · as of Fri',
+  );
 });

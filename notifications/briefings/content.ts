@@ -2,8 +2,9 @@ import type {Briefing} from 'types/briefing';
 import type {ForecastPeriod, GridForecast} from 'types/forecast';
 import type {SavedLocation} from 'types/location';
 import type {Units} from 'types/settings';
+import type {Snapshot} from 'types/snapshot';
 import {joinParts} from 'utils/text';
-import {getLocalDate} from 'utils/time';
+import {getLocalDate, HOUR_MS} from 'utils/time';
 import {formatLocalDate} from 'utils/timeFormat';
 import {type ForecastDay, groupForecastDays} from 'weather/forecastDays';
 import {describeAmount, formatPercent, formatTemperature} from 'weather/format';
@@ -13,13 +14,14 @@ import {intersectWindows, parseWindow} from 'weather/timeWindow';
 
 const MISSING_FORECAST_TEXT = "Open the app for today's forecast";
 const FREEZING_POINT_F = 32;
+const MAX_UNLABELLED_AGE_MS = 36 * HOUR_MS;
 
 export interface BriefingInput {
   period: Briefing['period'];
   location: SavedLocation;
   /** The location's time zone, or the phone's while that is unknown. */
   timeZone: string;
-  forecast: ForecastPeriod[] | undefined;
+  forecast: Snapshot<ForecastPeriod[]> | undefined;
   grid: GridForecast | undefined;
   tempUnit: Units['tempUnit'];
 }
@@ -61,17 +63,30 @@ function formatBody(period: ForecastPeriod, day: ForecastDay, input: BriefingInp
   return joinParts([summary, formatPrecipitation(period, day, input)], ', ');
 }
 
+/** `as of Tue` for an old forecast, which is delivered when the app has had no chance to refresh it. */
+function formatForecastAge({forecast, timeZone}: BriefingInput, deliveryTime: number): string | null {
+  return forecast && deliveryTime - forecast.fetchedAt > MAX_UNLABELLED_AGE_MS
+    ? `as of ${formatLocalDate(getLocalDate(forecast.fetchedAt, timeZone), 'EEE')}`
+    : null;
+}
+
 /** Returns the text for the location's date at `deliveryTime`. Once the day period has ended, Today becomes Tonight. */
 export function createBriefingContent(input: BriefingInput, deliveryTime: number): BriefingContent {
-  const {period, location, timeZone, forecast = []} = input;
+  const {period, location, timeZone, forecast} = input;
   const localDate = getLocalDate(deliveryTime, timeZone);
   // The stored forecast is for the area where the app was last open, which the user may have left.
   const name = location.isCurrent && location.area?.nearestTown ? `Near ${location.area.nearestTown}` : location.name;
   const title = `${name} · ${formatLocalDate(localDate, 'EEE, MMM d')}`;
 
-  const day = groupForecastDays(forecast, deliveryTime, timeZone).find(candidate => candidate.localDate === localDate);
+  const day = groupForecastDays(forecast?.data ?? [], deliveryTime, timeZone).find(
+    candidate => candidate.localDate === localDate,
+  );
   const forecastPeriod = period === 'today' && day?.dayPeriod ? day.dayPeriod : day?.nightPeriod;
   return day && forecastPeriod
-    ? {title, body: formatBody(forecastPeriod, day, input), forecastPeriod}
+    ? {
+        title,
+        body: joinParts([formatBody(forecastPeriod, day, input), formatForecastAge(input, deliveryTime)]),
+        forecastPeriod,
+      }
     : {title, body: MISSING_FORECAST_TEXT, forecastPeriod: null};
 }

@@ -28,7 +28,7 @@ function readBriefingInput({storage, services}: Runtime, {briefing, location}: A
     period: briefing.period,
     location,
     timeZone: location.area?.timeZone ?? services.clock.getTimeZone(),
-    forecast: forecast?.data,
+    forecast,
     grid: selectCurrentGrid(storage.snapshots.read(location.id, 'gridForecast'), forecast),
     tempUnit: storage.settings.getState().tempUnit,
   };

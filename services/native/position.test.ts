@@ -21,5 +21,11 @@ test.each([
   Location.getLastKnownPositionAsync.mockResolvedValue(lastKnownPosition);
   Location.getCurrentPositionAsync.mockResolvedValue({coords: {latitude: 3, longitude: 4}});
 
-  expect(await nativePosition.getCoordinates()).toEqual(expected);
+  expect((await nativePosition.getPosition()).coordinates).toEqual(expected);
+});
+
+test('the accuracy in meters becomes the error in kilometers', async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValue({coords: {latitude: 1, longitude: 2, accuracy: 2000}});
+
+  expect((await nativePosition.getPosition()).errorKm).toBe(2);
 });

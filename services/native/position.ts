@@ -16,11 +16,11 @@ const RECENT_FIX = {maxAge: MINUTE_MS, requiredAccuracy: 250};
 export const nativePosition: PositionProvider = {
   getPermission: async () => toPermissionStatus(await getForegroundPermissionsAsync()),
   requestPermission: async () => toPermissionStatus(await requestForegroundPermissionsAsync()),
-  getCoordinates: async () => {
+  getPosition: async () => {
     const {coords} =
       (await getLastKnownPositionAsync(RECENT_FIX)) ??
       // Android's settings dialog would send the app to the background, and each return reads the position again.
       (await getCurrentPositionAsync({accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false}));
-    return {lat: coords.latitude, lon: coords.longitude};
+    return {coordinates: {lat: coords.latitude, lon: coords.longitude}, errorKm: (coords.accuracy ?? Infinity) / 1000};
   },
 };

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
-import {RETRY_DURATION_MS} from 'tests/support/headlessRuntime';
+import {RETRY_DURATION_MS} from 'tests/support/faults';
 import {listUnavailableCards, queryDayRows} from 'tests/support/homeQueries';
 import {advanceTimers, createDevice, renderApp, renderScenario} from 'tests/support/renderApp';
 import {pressControl, pullToRefresh} from 'tests/support/userActions';

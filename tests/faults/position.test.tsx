@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {RETRY_DURATION_MS} from 'tests/support/headlessRuntime';
+import {RETRY_DURATION_MS} from 'tests/support/faults';
 import {queryDayRows} from 'tests/support/homeQueries';
 import {advanceTimers, closeApp, createDevice, renderApp, renderScenario, resumeApp} from 'tests/support/renderApp';
 import {chooseLocation} from 'tests/support/userActions';

@@ -40,3 +40,12 @@ test('unreadable settings do not hide the saved locations behind the first run',
 
   expect(queryDayRows()).toHaveLength(7);
 });
+
+test('a failed read is explained', async () => {
+  const device = await createDevice('fair');
+  device.keyValueStore.getItem = () => Promise.reject(new Error('I/O error'));
+
+  await renderApp(device);
+
+  expect(screen.getByText(/^Your saved data could not be opened/)).toBeOnTheScreen();
+});

@@ -171,3 +171,13 @@ describe('while it is open', () => {
     expect(screen.getByText('Alert updates unavailable Last checked 1:41 PM')).toBeOnTheScreen();
   });
 });
+
+test('another location inside the polygon is named too', async () => {
+  const device = await createDeviceWithAlerts([tornadoWarning]);
+  device.position.coordinates = {lat: 36.1, lon: -95.9};
+  await renderApp(device);
+
+  await openAlertDetail('Tornado Warning');
+
+  expect(screen.getByText('Your location is inside the warned area')).toBeOnTheScreen();
+});

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {createHttpClient} from 'network/httpClient';
 import {runBackgroundTask} from 'notifications/backgroundTask';
 import {createRelayGateway} from 'services/relayGateway';
-import {RETRY_DURATION_MS} from 'tests/support/headlessRuntime';
+import {RETRY_DURATION_MS} from 'tests/support/faults';
 import {monitorLocation, submitQuery} from 'tests/support/locationActions';
 import {advanceTimers, changeDevice, closeApp, createDevice, renderApp} from 'tests/support/renderApp';
 import {openTab, pressControl, pullToRefresh} from 'tests/support/userActions';

@@ -2,9 +2,7 @@ import {createFakeDevice} from 'dev/device/fakeDevice';
 import {setUpReturningUser} from 'dev/scenarios/setUp';
 import {refreshWeather} from 'network/queries/refresh';
 import {loadRuntime} from 'runtime';
-
-/** Longer than the longest chain of retries. */
-export const RETRY_DURATION_MS = 12_000;
+import {RETRY_DURATION_MS} from 'tests/support/faults';
 
 /** Returns the runtime of a returning user, without a React tree. `runtime.services` is the fake device. */
 export async function createHeadlessRuntime(deviceState = {}) {

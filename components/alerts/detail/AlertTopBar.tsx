@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SafeAreaView} from 'react-native-safe-area-context';
 
 import type {AlertAppearance} from 'components/alerts/alertAppearance';
 import {HorizontalStack, Icon, ScreenStatusBar, Touchable} from 'components/core';
@@ -19,10 +19,9 @@ interface AlertTopBarProps extends AlertAppearance {
 
 export function AlertTopBar({background, foreground: color, icon, label, onShare}: AlertTopBarProps): ReactNode {
   const navigation = useRootNavigation();
-  const insets = useSafeAreaInsets();
   const hasLightText = color === useTheme().colors.onInverse;
   return (
-    <HorizontalStack gap={4} style={[styles.bar, {backgroundColor: background, paddingTop: insets.top}]}>
+    <SafeAreaView edges={['top']} style={[styles.bar, {backgroundColor: background}]}>
       <ScreenStatusBar style={hasLightText ? 'light' : 'dark'} />
       <Touchable aria-label="Back" onPress={() => navigation.goBack()} style={styles.button}>
         <Icon name={BACK_ICON} size={26} style={{color}} />
@@ -40,11 +39,11 @@ export function AlertTopBar({background, foreground: color, icon, label, onShare
       ) : (
         <View style={styles.button} />
       )}
-    </HorizontalStack>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {paddingHorizontal: 4, paddingBottom: 4},
+  bar: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 4, paddingBottom: 4},
   button: {width: MIN_TOUCH_SIZE, alignItems: 'center'},
 });

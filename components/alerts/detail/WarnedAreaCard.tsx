@@ -3,21 +3,20 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {StyleSheet} from 'react-native';
 
 import {Card} from 'components/content/Card';
-import {HorizontalStack, Icon} from 'components/core';
+import {HorizontalStack, Icon, VerticalStack} from 'components/core';
 import {AlertAreaMap} from 'components/radar/AlertAreaMap';
 import {Typography} from 'components/text';
+import {useLocations} from 'hooks/useLocations';
 import {CARD_PADDING} from 'theme';
 import type {Alert} from 'types/alert';
 import type {SavedLocation} from 'types/location';
 import {isInsideWarnedPolygon} from 'weather/alerts/coverage';
+import {getExactCoordinates} from 'weather/coverage';
 
-function describeRelation(alert: Alert, location: SavedLocation | undefined, isInside: boolean): string {
-  const areaName = alert.category === 'warning' ? 'the warned area' : 'the alert area';
-  if (!location?.coordinates) {
-    return `Can’t tell whether you are inside ${areaName}`;
-  }
-  const subject = location.isCurrent ? 'Your location' : location.name;
-  return `${subject} is ${isInside ? 'inside' : 'outside'} ${areaName}`;
+/** Returns null when the position of `location` is too uncertain to tell. */
+function isLocationInside(alert: Alert, location: SavedLocation | undefined): boolean | null {
+  const coordinates = location && getExactCoordinates(location);
+  return coordinates ? isInsideWarnedPolygon(alert, coordinates) : null;
 }
 
 interface WarnedAreaCardProps {
@@ -26,21 +25,38 @@ interface WarnedAreaCardProps {
   location: SavedLocation | undefined;
 }
 
+function RelationRow({alert, location}: WarnedAreaCardProps): ReactNode {
+  const isInside = isLocationInside(alert, location);
+  const areaName = alert.category === 'warning' ? 'the warned area' : 'the alert area';
+  const subject = location?.isCurrent === false ? location.name : 'Your location';
+  const relation = `${subject} is ${isInside ? 'inside' : 'outside'}`;
+  return (
+    <HorizontalStack gap={8}>
+      <Icon name={isInside === null ? 'help-circle-outline' : 'locate'} color={isInside ? 'danger' : 'textSecondary'} />
+      <Typography variant="small" weight="bold">
+        {`${isInside === null ? 'Can’t tell whether you are inside' : relation} ${areaName}`}
+      </Typography>
+    </HorizontalStack>
+  );
+}
+
 export function WarnedAreaCard({alert, location}: WarnedAreaCardProps): ReactNode {
-  const coordinates = location?.coordinates ?? null;
-  const isInside = coordinates !== null && isInsideWarnedPolygon(alert, coordinates);
+  // One notification stands for every monitored location in the county, and it opens for only one of them.
+  const otherInsideLocations = useLocations().filter(
+    other => other.id !== location?.id && isLocationInside(alert, other),
+  );
   return (
     <Card gap={0} style={styles.card}>
       {/* A render error in the map must not hide the alert's text. */}
       <ErrorBoundary fallback={null}>
-        <AlertAreaMap alert={alert} coordinates={coordinates} />
+        <AlertAreaMap alert={alert} coordinates={location?.coordinates ?? null} />
       </ErrorBoundary>
-      <HorizontalStack gap={8} style={styles.relation}>
-        <Icon name={coordinates ? 'locate' : 'help-circle-outline'} color={isInside ? 'danger' : 'textSecondary'} />
-        <Typography variant="small" weight="bold">
-          {describeRelation(alert, location, isInside)}
-        </Typography>
-      </HorizontalStack>
+      <VerticalStack gap={8} style={styles.relation}>
+        {otherInsideLocations.map(other => (
+          <RelationRow key={other.id} alert={alert} location={other} />
+        ))}
+        <RelationRow alert={alert} location={location} />
+      </VerticalStack>
     </Card>
   );
 }

@@ -1,5 +1,4 @@
 import {NavigationContainer, type Theme as NavigationTheme} from '@react-navigation/native';
-import {StatusBar} from 'expo-status-bar';
 import {type ReactNode, useMemo, useState} from 'react';
 
 import {ToastHost} from 'components/content/ToastHost';
@@ -53,11 +52,10 @@ export function AppShell(): ReactNode {
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}} onReady={handleReady}>
-      <StatusBar style="auto" />
       <RootNavigator />
+      <ToastHost />
       <AppEffects />
       {isNavigationReady && <NotificationTapHandler />}
-      <ToastHost />
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 
+import {StatusBarContext, type StatusBarStyle} from 'components/core';
 import {AddLocationScreen} from 'components/screens/AddLocationScreen';
 import {AirQualityScreen} from 'components/screens/AirQualityScreen';
 import {AlertDetailScreen} from 'components/screens/AlertDetailScreen';
@@ -22,13 +23,16 @@ import {FONT_FAMILIES, useTheme} from 'theme';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactNode {
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
+  const [statusBarStyle, setStatusBarStyle] = useState<StatusBarStyle | null>(null);
   const isFirstRun = useIsFirstRun();
   return (
     <Stack.Navigator
       initialRouteName={isFirstRun ? 'FirstRun' : 'Tabs'}
+      layout={({children}) => <StatusBarContext value={setStatusBarStyle}>{children}</StatusBarContext>}
       screenLayout={renderScreenBoundary}
       screenOptions={{
+        statusBarStyle: statusBarStyle ?? (isDark ? 'light' : 'dark'),
         headerBackButtonDisplayMode: 'minimal',
         headerBackTitle: 'Back',
         headerShadowVisible: false,

@@ -5,8 +5,9 @@ import type {LocationProps} from 'components/locations/locationProps';
 import {useIsOnline} from 'hooks/useDeviceState';
 import {useClockValue} from 'hooks/useNow';
 import {usePositionStatus, useRequestPosition} from 'hooks/usePosition';
-import {useSource} from 'hooks/useSource';
+import {type SourceResult, useSource} from 'hooks/useSource';
 import {useTimeFormat} from 'hooks/useTimeFormat';
+import type {SourceName} from 'types/snapshot';
 import {joinParts} from 'utils/text';
 import {HOUR_MS} from 'utils/time';
 import {formatTimeWithDay} from 'utils/timeFormat';
@@ -14,13 +15,16 @@ import {formatTimeWithDay} from 'utils/timeFormat';
 /** A younger cache is shown without a notice while it is being refreshed, so the page does not jump on each launch. */
 const MAX_UNLABELLED_AGE_MS = 12 * HOUR_MS;
 
-/** Says why the page may not be current, and when its oldest main source was updated. */
-export function FreshnessNotice({location}: LocationProps): ReactNode {
+interface FreshnessNoticeProps extends LocationProps {
+  sources: SourceResult<unknown>[];
+}
+
+/** Says why `sources` may not be current, and when the oldest was updated. */
+function FreshnessNotice({location, sources}: FreshnessNoticeProps): ReactNode {
   const isOnline = useIsOnline();
-  const lacksPosition = usePositionStatus() === 'unavailable' && location.isCurrent;
+  const lacksPosition = usePositionStatus() === 'unavailable' && location.isPositionUncertain;
   const requestPosition = useRequestPosition();
   const timeFormat = useTimeFormat(location);
-  const sources = [useSource(location, 'forecast'), useSource(location, 'hourly'), useSource(location, 'observation')];
   const updateTimes = sources.flatMap(source => source.snapshot?.fetchedAt ?? []);
   const updateText = useClockValue(now =>
     updateTimes.length > 0 ? `updated ${formatTimeWithDay(Math.min(...updateTimes), now, timeFormat)}` : null,
@@ -41,4 +45,17 @@ export function FreshnessNotice({location}: LocationProps): ReactNode {
     return <Notice icon="time-outline" message={formatMessage('Can’t refresh')} action={action} />;
   }
   return isOld && <Notice icon="refresh" message={formatMessage('Refreshing')} />;
+}
+
+export function WeatherFreshnessNotice({location}: LocationProps): ReactNode {
+  const sources = [useSource(location, 'forecast'), useSource(location, 'hourly'), useSource(location, 'observation')];
+  return <FreshnessNotice location={location} sources={sources} />;
+}
+
+interface SourceFreshnessNoticeProps extends LocationProps {
+  source: SourceName;
+}
+
+export function SourceFreshnessNotice({location, source}: SourceFreshnessNoticeProps): ReactNode {
+  return <FreshnessNotice location={location} sources={[useSource(location, source)]} />;
 }
