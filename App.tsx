@@ -10,7 +10,7 @@ import {RuntimeContext} from 'hooks/useRuntime';
 import {loadRuntime, type Runtime} from 'runtime';
 import type {DeviceServices} from 'services/deviceServices';
 import type {NativeViews} from 'services/nativeViews';
-import {FONT_ASSETS} from 'theme';
+import {FONT_ASSETS, ThemeProvider} from 'theme';
 
 export interface AppProps {
   services: DeviceServices;
@@ -34,7 +34,9 @@ export function App({services, nativeViews}: AppProps): ReactNode {
         <RuntimeContext value={runtime}>
           <NativeViewsContext value={nativeViews}>
             <QueryClientProvider client={runtime.queryClient}>
-              <AppShell />
+              <ThemeProvider>
+                <AppShell />
+              </ThemeProvider>
             </QueryClientProvider>
           </NativeViewsContext>
         </RuntimeContext>

@@ -1,5 +1,4 @@
 import type {ExpoConfig} from 'expo/config';
-import {AndroidConfig, withAndroidManifest} from 'expo/config-plugins';
 
 import {version} from './package.json';
 
@@ -54,6 +53,26 @@ const ios: ExpoConfig['ios'] = {
   },
 };
 
+/** A dependency of expo-notifications requests these. The app sets no badge. */
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const android: ExpoConfig['android'] = {
   package: appId,
   versionCode: BUILD_NUMBER,
@@ -70,11 +89,16 @@ const android: ExpoConfig['android'] = {
     'android.permission.SYSTEM_ALERT_WINDOW',
     'android.permission.WRITE_EXTERNAL_STORAGE',
     'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ...LAUNCHER_BADGE_PERMISSIONS,
   ],
 };
 
 const plugins: ExpoConfig['plugins'] = [
+  './plugins/withIosLaunchCode',
+  './plugins/withoutFirebaseAutoInit',
   'expo-background-task',
+  // The text is English, and the pager and the charts assume a left-to-right layout.
+  ['expo-localization', {supportsRTL: false}],
   [
     'expo-location',
     {
@@ -112,17 +136,4 @@ const config: ExpoConfig = {
   extra: {mapPlatforms: [iosGoogleMapsApiKey && 'ios', androidGoogleMapsApiKey && 'android'].filter(Boolean)},
 };
 
-/** By default Firebase registers the installation with Google at start-up, before the user turns on monitoring. */
-function withoutFirebaseAutoInit(baseConfig: ExpoConfig): ExpoConfig {
-  return withAndroidManifest(baseConfig, manifestConfig => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
-    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
-      application,
-      'firebase_messaging_auto_init_enabled',
-      'false',
-    );
-    return manifestConfig;
-  });
-}
-
-export default withoutFirebaseAutoInit(config);
+export default config;

@@ -42,7 +42,7 @@ function RowText({title, subtitle, icon, isDestructive}: RowTextProps): ReactNod
 export function ControlRow({children, ...textProps}: PropsWithChildren<RowTextProps>): ReactNode {
   const isLargeText = useIsLargeText();
   return (
-    <HorizontalStack gap={8} wrap={isLargeText} style={styles.row}>
+    <HorizontalStack gap={8} justify="space-between" wrap={isLargeText} style={styles.row}>
       <RowText {...textProps} />
       {children}
     </HorizontalStack>
@@ -68,7 +68,7 @@ export function ButtonRow({
   const label = joinParts([title, subtitle && spellOutUnits(subtitle)], ', ');
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.row} {...props}>
-      <HorizontalStack gap={8}>
+      <HorizontalStack gap={8} justify="space-between">
         <RowText title={title} subtitle={subtitle} icon={icon} isDestructive={isDestructive} />
         {trailingIcon && (
           <Icon name={trailingIcon} color={props['aria-checked'] === true ? 'primary' : 'textSecondary'} />
@@ -119,5 +119,5 @@ export function RowGroup({children}: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   group: {paddingVertical: 0},
   row: {minHeight: 56, paddingVertical: 6},
-  text: {flexGrow: 1, flexShrink: 1, paddingVertical: 2},
+  text: {flexShrink: 1, paddingVertical: 2},
 });

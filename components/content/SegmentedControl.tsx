@@ -19,6 +19,8 @@ interface SegmentedControlProps<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Leave it unset beside a title: on a phone, growing segments would take the width of the whole row. */
+  isFullWidth?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -26,6 +28,7 @@ export function SegmentedControl<Value extends string>({
   segments,
   value,
   onChange,
+  isFullWidth,
 }: SegmentedControlProps<Value>): ReactNode {
   const {colors} = useTheme();
   const {system} = useServices();
@@ -47,7 +50,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={segment.spokenLabel ?? segment.label}
             aria-checked={isSelected}
             onPress={() => selectValue(segment.value)}
-            style={styles.segment}>
+            style={[styles.segment, isFullWidth && {flexGrow: 1}]}>
             <View style={[styles.thumb, isSelected && [styles.selectedThumb, {backgroundColor: colors.thumb}]]}>
               <Typography variant="small" weight="bold" align="center" color={isSelected ? 'text' : 'textSecondary'}>
                 {segment.label}
@@ -63,7 +66,7 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   container: {paddingHorizontal: 2},
   track: {position: 'absolute', left: 0, right: 0, top: 4, bottom: 4, borderRadius: 10},
-  segment: {flexGrow: 1, paddingVertical: 6},
+  segment: {paddingVertical: 6},
   thumb: {borderRadius: 8, paddingHorizontal: 10, paddingVertical: 6},
   selectedThumb: {boxShadow: '0 1px 3px rgba(11, 21, 38, 0.18)'},
 });

@@ -74,7 +74,13 @@ export function DayCharts({location, hours}: DayChartsProps): ReactNode {
   return (
     <>
       <VerticalStack gap={8} style={{marginTop: -4}}>
-        <SegmentedControl label="Chart" segments={QUANTITY_SEGMENTS} value={quantity} onChange={setQuantity} />
+        <SegmentedControl
+          isFullWidth
+          label="Chart"
+          segments={QUANTITY_SEGMENTS}
+          value={quantity}
+          onChange={setQuantity}
+        />
         <HourlyChart series={series} plotHeight={QUANTITY_PLOT_HEIGHT} {...chartProps} />
         <QuantityLegend quantity={quantity} hasGusts={hasGusts} />
       </VerticalStack>

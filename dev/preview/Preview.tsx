@@ -7,7 +7,7 @@ import {IconButton} from 'components/content/IconButton';
 import {type Launch, launchInitialScenario, launchScenario} from 'dev/preview/launchScenario';
 import type {PreviewHandle} from 'dev/preview/previewHandle';
 import {ScenarioPanel} from 'dev/preview/ScenarioPanel';
-import {FLOATING_SHADOW, useTheme} from 'theme';
+import {FLOATING_SHADOW, ThemeProvider, useTheme} from 'theme';
 
 /** Equal to the breakpoint in public/index.html. */
 const MIN_WIDE_WINDOW_WIDTH = 800;
@@ -63,8 +63,10 @@ export function Preview(): ReactNode {
       <View testID={launch.id} style={[{flex: 1}, hasSidePanel && styles.phone]}>
         <App key={launch.id} services={launch.device} nativeViews={launch.nativeViews} />
       </View>
-      {hasSidePanel && <View style={styles.sidePanel}>{panel}</View>}
-      {!isBrowser && <PanelModal panel={panel} />}
+      <ThemeProvider>
+        {hasSidePanel && <View style={styles.sidePanel}>{panel}</View>}
+        {!isBrowser && <PanelModal panel={panel} />}
+      </ThemeProvider>
     </View>
   );
 }
