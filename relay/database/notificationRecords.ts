@@ -21,31 +21,30 @@ export interface DeviceGroup {
 interface DeviceGroupRow {
   ids: SubscriptionId[];
   platform: Platform;
-  zones: unknown;
-  records: unknown;
+  zones: string;
+  records: string | null;
 }
 
 const zonesSchema = z.array(zoneCodesSchema);
-/** Missing or invalid records count as none: a repeated notification is better than a blocked fan-out. */
+/** Invalid records count as none: a repeated notification is better than a blocked fan-out. */
 const recordsSchema = z.array(notificationRecordSchema).catch([]);
 
 export async function findDeviceGroups(database: Database, ids: readonly SubscriptionId[]): Promise<DeviceGroup[]> {
   // A subquery always uses the index. A join can be planned as a full scan, because one fan-out can grow the table
   // from empty to a million rows before its statistics are updated.
   const {rows} = await database.query<DeviceGroupRow>(
-    `select json_agg(id::text) as ids, platform, zones::json, coalesce(records, '[]')::json as records
-     from (
+    `with devices as materialized (
        select id, platform, zones, (select records from notification_records where subscription_id = id)
        from subscriptions where id = any($1)
-     ) as devices
-     group by devices.platform, devices.zones, devices.records`,
+     )
+     select json_agg(id::text) as ids, platform, zones, records from devices group by platform, zones, records`,
     [ids],
   );
   return rows.map(row => ({
     subscriptionIds: row.ids,
     platform: row.platform,
-    zones: zonesSchema.parse(row.zones),
-    records: recordsSchema.parse(row.records),
+    zones: zonesSchema.parse(JSON.parse(row.zones)),
+    records: recordsSchema.parse(JSON.parse(row.records ?? '[]')),
   }));
 }
 

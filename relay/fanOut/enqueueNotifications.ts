@@ -8,13 +8,18 @@ import type {AlertCategory} from 'types/alert';
 import type {AlertIndex, AlertNotification} from 'weather/alerts/notification/alertIndex';
 import {type NotificationPlan, planNotifications} from 'weather/alerts/notification/plan';
 
+/** A chunk is queried in batches, so that PostgreSQL works on one batch while this process plans another. */
+const QUERY_BATCH_SIZE = 500;
+
+type GroupPlan = DeviceGroup & NotificationPlan;
+
 /** The devices that receive an identical push. */
 interface PushGroup extends AlertNotification {
   platform: Platform;
   subscriptionIds: SubscriptionId[];
 }
 
-function groupByPush(plans: readonly (DeviceGroup & NotificationPlan)[]): PushGroup[] {
+function groupByPush(plans: readonly GroupPlan[]): PushGroup[] {
   const groupsByKey = new Map<string, PushGroup>();
   for (const {platform, subscriptionIds, notifications} of plans) {
     for (const {alert, record} of notifications) {
@@ -27,9 +32,13 @@ function groupByPush(plans: readonly (DeviceGroup & NotificationPlan)[]): PushGr
   return [...groupsByKey.values()];
 }
 
+function splitIds(ids: readonly SubscriptionId[], batchSize: number): SubscriptionId[][] {
+  const batchCount = Math.ceil(ids.length / batchSize);
+  return Array.from({length: batchCount}, (_value, index) => ids.slice(index * batchSize, (index + 1) * batchSize));
+}
+
 function splitIntoJobs({alert, record, platform, subscriptionIds}: PushGroup): QueueEntry[] {
-  return Array.from({length: Math.ceil(subscriptionIds.length / MAX_BATCH_SIZE)}, (_value, index) => {
-    const batchIds = subscriptionIds.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE);
+  return splitIds(subscriptionIds, MAX_BATCH_SIZE).map(batchIds => {
     const job = {platform, subscriptionIds: batchIds, plannedAlertId: alert.id, record, failureCount: 0};
     return {job, alert, delayMs: 0};
   });
@@ -45,13 +54,20 @@ export async function enqueueNotifications(
   alertIndex: AlertIndex,
   onlyCategory?: AlertCategory,
 ): Promise<void> {
-  const groups = await findDeviceGroups(database, ids);
-  const now = Date.now();
-  const plans = groups.map(group => ({
-    ...group,
-    ...planNotifications({alertIndex, monitoredZones: group.zones, records: group.records, now, onlyCategory}),
-  }));
-  const changedGroups = plans.filter(({hasRecordChanges}) => hasRecordChanges);
-  await saveRecords(database, changedGroups);
-  await enqueuePushJobs(database, groupByPush(plans).flatMap(splitIntoJobs));
+  async function planAndRecordBatch(batchIds: readonly SubscriptionId[]): Promise<GroupPlan[]> {
+    const groups = await findDeviceGroups(database, batchIds);
+    const now = Date.now();
+    const plans = groups.map(group => ({
+      ...group,
+      ...planNotifications({alertIndex, monitoredZones: group.zones, records: group.records, now, onlyCategory}),
+    }));
+    const changedGroups = plans.filter(({hasRecordChanges}) => hasRecordChanges);
+    await saveRecords(database, changedGroups);
+    return plans;
+  }
+
+  // An id in two batches would be notified twice, because every batch is read before the first one is written.
+  const batches = splitIds([...new Set(ids)], QUERY_BATCH_SIZE);
+  const plans = await Promise.all(batches.map(planAndRecordBatch));
+  await enqueuePushJobs(database, groupByPush(plans.flat()).flatMap(splitIntoJobs));
 }

@@ -8,7 +8,7 @@ import type {LeaderSession} from 'relay/leader/session';
 import type {AlertIndex} from 'weather/alerts/notification/alertIndex';
 
 /** The devices of one transaction. A new warning waits for the chunk in progress. */
-const CHUNK_SIZE = 2000;
+const CHUNK_SIZE = 4000;
 
 export interface FanOut {
   /** Notifies the subscribers of each zone whose alerts have changed since the previous call. */

@@ -17,7 +17,7 @@ export interface LeaderSession {
   acquireLock: (signal: AbortSignal) => Promise<void>;
   /**
    * Transactions run one at a time, and only while the lock is held, so no two of them overlap in any instance.
-   * A failed transaction aborts the session.
+   * The concurrent queries of one transaction are pipelined. A failed transaction aborts the session.
    */
   runExclusive: <Result>(operation: DatabaseOperation<Result>) => Promise<Result>;
   /** Closes the session because of `error`. The next leader resumes from what is in the database. */
@@ -32,7 +32,7 @@ async function tryLeaderLock(client: Client): Promise<boolean> {
 }
 
 export function createLeaderSession(databaseUrl: string): LeaderSession {
-  const client = new Client(createClientConfig(databaseUrl)).on('error', abort);
+  const client = new Client({...createClientConfig(databaseUrl), pipeline: true}).on('error', abort);
   const abortController = new AbortController();
   const mutex = new Mutex();
 

@@ -1,7 +1,8 @@
 import {readRecording} from 'tests/recordings/readRecording';
 import {setUpSharedRelay} from 'tests/support/relay/harness';
 
-const harness = setUpSharedRelay();
+// At the tests' usual interval, parsing this response would take all of the relay's time.
+const harness = setUpSharedRelay({POLL_INTERVAL_SECONDS: '1'});
 
 test('the relay delivers the Medina County civil emergency of a national response once', async () => {
   await harness.subscribeDevice('ios:a1', [{forecastZone: 'TXZ204', county: 'TXC325', fireZone: 'TXZ204'}]);

@@ -92,10 +92,10 @@ test.concurrent(
   isolateTest(async harness => {
     await harness.startRelay();
     await harness.insertDevices('ios:a', 4500);
-    const block = await blockFanOutAt(harness.environment.database, 'ios:a2001');
+    const block = await blockFanOutAt(harness.environment.database, 'ios:a4001');
     harness.setAlerts(createTornadoWarning());
     await block.waitUntilBlocked();
-    await waitUntil(async () => harness.pushes.length === 2000 && (await harness.getQueueDepth()) === 0);
+    await waitUntil(async () => harness.pushes.length === 4000 && (await harness.getQueueDepth()) === 0);
 
     await harness.relay.stop('SIGKILL');
     await block.unblock();

@@ -77,6 +77,17 @@ describe('after a warning has been delivered', () => {
     expect(harness.listPushes()).toEqual(['android:b1 tornado', 'ios:a1 tornado']);
   });
 
+  test('a device with 501 unchecked subscription changes gets it once', async () => {
+    await harness.insertDevices('android:b', 1);
+
+    await harness.query(
+      'insert into subscription_changes (subscription_id) select id from subscriptions, generate_series(1, 501)',
+    );
+    await harness.waitUntilIdle();
+
+    expect(harness.listPushes()).toEqual(['android:b1 tornado', 'ios:a1 tornado']);
+  });
+
   test('a device that adds a location does not get it again', async () => {
     await harness.subscribeDevice('ios:a1', [TULSA_ZONES, CREEK_ZONES]);
     await harness.waitUntilIdle();

@@ -6,11 +6,11 @@ import {createDeferred, setUpSharedRelay} from 'tests/support/relay/harness';
 const harness = setUpSharedRelay();
 
 test('every push of a warning precedes the advisory from the same poll', async () => {
-  await harness.insertDevices('ios:a', 2500);
+  await harness.insertDevices('ios:a', 4500);
 
   await harness.deliverAlerts(createWindAdvisory(), createTornadoWarning());
 
-  expect(harness.pushes.findIndex(({alertId}) => alertId === 'wind')).toBe(2500);
+  expect(harness.pushes.findIndex(({alertId}) => alertId === 'wind')).toBe(4500);
 });
 
 test('a warning is delivered while the push server holds the requests of a large advisory', async () => {
