@@ -3,7 +3,7 @@ import {z} from 'zod';
 export const platformSchema = z.enum(['ios', 'android']);
 export type Platform = z.infer<typeof platformSchema>;
 
-/** The characters of APNs and FCM tokens. No others are safe: the push server puts an iOS token into a URL unescaped. */
+/** The characters of APNs and FCM tokens. Others are unsafe: the push server puts an iOS token into a URL. */
 export const pushTokenSchema = z
   .string()
   .regex(
