@@ -4,6 +4,7 @@ import {useEffect} from 'react';
 import {useRuntime} from 'hooks/useRuntime';
 import {useShowLocation} from 'hooks/useShowLocation';
 import {lookUpPoint} from 'network/queries/point';
+import {refreshWeather} from 'network/queries/refresh';
 import type {Runtime} from 'runtime';
 import {findSavedLocationAt, savePlace} from 'storage/locations';
 import type {Place} from 'types/place';
@@ -43,7 +44,9 @@ export function usePlaceSelection(query: string): PlaceSelection {
   function openPlace(place: Place): void {
     const location = savePlace(locations, place, runtime.services.clock.getTime());
     if (location) {
-      showLocation(location.id);
+      // The requests leave before Home renders, so the render overlaps their round trip.
+      void refreshWeather(runtime, location.id);
+      setTimeout(() => showLocation(location.id));
     }
   }
 

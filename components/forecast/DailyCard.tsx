@@ -46,6 +46,7 @@ export function DailyCard({location}: LocationProps): ReactNode {
         <FlashList
           data={days}
           scrollEnabled={false}
+          overrideProps={{initialDrawBatchSize: days.length}}
           keyExtractor={day => day.id}
           ItemSeparatorComponent={Divider}
           renderItem={({item: day}) => (

@@ -1,4 +1,4 @@
-import {memo, type ReactNode} from 'react';
+import {memo, type ReactNode, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 
@@ -21,6 +21,8 @@ import {formatPercent, formatTemperature} from 'weather/format';
 import {isSunUp} from 'weather/sunMoon';
 
 const HOUR_COUNT = 24;
+/** These fill the widest phone. The others render after the first paint. */
+const FIRST_PAINT_HOUR_COUNT = 8;
 export const HOURLY_STRIP_HEIGHT = 92;
 
 interface HourColumnProps {
@@ -63,6 +65,7 @@ export const HourlyStrip = memo(function HourlyStrip({location, hours}: HourlySt
   const timeFormat = useTimeFormat(location);
   const tempUnit = useSetting('tempUnit');
   const {conditions} = useCurrentConditions(location);
+  const hourCount = useDeferredValue(HOUR_COUNT, FIRST_PAINT_HOUR_COUNT);
   const visibleHours = applyCurrentConditions(hours.slice(0, HOUR_COUNT), conditions, now);
   const hasChanceRow = visibleHours.some(hour => isNotableChance(hour.precipPct));
   return (
@@ -71,7 +74,7 @@ export const HourlyStrip = memo(function HourlyStrip({location, hours}: HourlySt
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}>
-      {visibleHours.map(hour => {
+      {visibleHours.slice(0, hourCount).map(hour => {
         const startMs = toEpochMs(hour.startTime);
         return (
           <HourColumn

@@ -1,4 +1,4 @@
-import {memo, type ReactNode, useLayoutEffect, useState} from 'react';
+import {memo, type ReactNode, useDeferredValue, useLayoutEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {clamp, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -40,6 +40,8 @@ export function LocationPager({locations, selectedIndex, onSelect}: LocationPage
   const [isSwiping, setIsSwiping] = useState(false);
   /** The fractional index of the page in view. */
   const position = useSharedValue(selectedIndex);
+  // The previous page is unmounted only after the selected one has been painted.
+  const paintedIndex = useDeferredValue(selectedIndex);
   const minIndex = Math.max(selectedIndex - 1, 0);
   const maxIndex = Math.min(selectedIndex + 1, locations.length - 1);
 
@@ -77,12 +79,12 @@ export function LocationPager({locations, selectedIndex, onSelect}: LocationPage
         <Animated.View style={[{flex: 1, width: width * locations.length}, trackStyle]}>
           {locations.map(
             (location, index) =>
-              Math.abs(index - selectedIndex) <= (isSwiping ? 1 : 0) && (
+              (index === paintedIndex || Math.abs(index - selectedIndex) <= (isSwiping ? 1 : 0)) && (
                 <View
                   key={location.id}
                   aria-hidden={index !== selectedIndex}
                   style={[styles.page, {left: index * width, width}]}>
-                  <LocationPage location={location} isActive={index === selectedIndex} />
+                  <LocationPage location={location} isActive={index === selectedIndex || index === paintedIndex} />
                 </View>
               ),
           )}

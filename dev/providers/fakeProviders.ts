@@ -91,14 +91,21 @@ export function createFakeProviders({getTime, isOnline}: FakeProvidersOptions): 
     }
 
     const fault = consumeFault(endpoint);
-    await waitForLatency(latenciesMs.get(endpoint) ?? 0, config);
-    if (fault === 'networkError' || !isOnline()) {
+    const latencyMs = latenciesMs.get(endpoint) ?? 0;
+    if (fault === 'networkError' || fault === 'timeout') {
+      await waitForLatency(latencyMs, config);
+      throw fault === 'timeout' ? createTimeoutError(config) : createNetworkError(config);
+    }
+    // As on a real server, the time to generate the response lies within the round trip.
+    const [response] = await Promise.all([
+      waitForLatency(latencyMs / 2, config).then(() =>
+        catchHttpError(host, () => applyFault(fault, () => routeRequest(url, getTime(), simulation))),
+      ),
+      waitForLatency(latencyMs, config),
+    ]);
+    if (!isOnline()) {
       throw createNetworkError(config);
     }
-    if (fault === 'timeout') {
-      throw createTimeoutError(config);
-    }
-    const response = catchHttpError(host, () => applyFault(fault, () => routeRequest(url, getTime(), simulation)));
     return settleResponse(response, config);
   }
 

@@ -1,5 +1,5 @@
 import {discardWeather, isFresh} from 'network/queries/cache';
-import {ALERT_SOURCES, refreshWeather} from 'network/queries/refresh';
+import {ALERT_SOURCES, type RefreshOptions, refreshWeather} from 'network/queries/refresh';
 import type {Runtime} from 'runtime';
 import type {PermissionStatus, Position} from 'services/deviceServices';
 import {findLocation, UNKNOWN_POSITION, updateLocation} from 'storage/locations';
@@ -28,6 +28,15 @@ function discardCurrentArea(runtime: Runtime, {keepsMonitoring}: {keepsMonitorin
   updateLocation(runtime.storage.locations, CURRENT_LOCATION_ID, {...UNKNOWN_POSITION, area: null, previousZones});
 }
 
+function getRefreshOptions({storage}: Runtime, hasMoved: boolean, trigger: PositionTrigger): RefreshOptions {
+  if (trigger === 'poll') {
+    return {sources: ALERT_SOURCES, isForced: hasMoved};
+  }
+  const isSelected = storage.settings.getState().selectedLocationId === CURRENT_LOCATION_ID;
+  // With no sources, the point lookup still runs, because monitoring follows its zone codes.
+  return hasMoved || isSelected ? {isForced: hasMoved} : {sources: []};
+}
+
 function applyPosition(runtime: Runtime, position: Position, trigger: PositionTrigger): void {
   const {locations} = runtime.storage;
   const coordinates = roundCoordinates(position.coordinates, 4);
@@ -41,9 +50,7 @@ function applyPosition(runtime: Runtime, position: Position, trigger: PositionTr
     ...((hasMoved || !previousCoordinates) && {...UNKNOWN_POSITION, coordinates}),
     isPositionUncertain: position.errorKm > MAX_POSITION_ERROR_KM,
   });
-  // The point lookup runs even when another location is on screen, because monitoring follows its zone codes.
-  const sources = trigger === 'poll' ? ALERT_SOURCES : undefined;
-  void refreshWeather(runtime, CURRENT_LOCATION_ID, hasMoved ? {sources, isForced: true} : {sources: []});
+  void refreshWeather(runtime, CURRENT_LOCATION_ID, getRefreshOptions(runtime, hasMoved, trigger));
 }
 
 async function readPosition(runtime: Runtime, trigger: PositionTrigger): Promise<void> {

@@ -1,7 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {type ReactNode, useState} from 'react';
 
-import {StatusBarContext, type StatusBarStyle} from 'components/core';
+import {StatusBarContext, type StatusBarOverride} from 'components/core';
 import {AddLocationScreen} from 'components/screens/AddLocationScreen';
 import {AirQualityScreen} from 'components/screens/AirQualityScreen';
 import {AlertDetailScreen} from 'components/screens/AlertDetailScreen';
@@ -24,15 +24,15 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactNode {
   const {colors, isDark} = useTheme();
-  const [statusBarStyle, setStatusBarStyle] = useState<StatusBarStyle | null>(null);
+  const [statusBarOverride, setStatusBarOverride] = useState<StatusBarOverride | null>(null);
   const isFirstRun = useIsFirstRun();
   return (
     <Stack.Navigator
       initialRouteName={isFirstRun ? 'FirstRun' : 'Tabs'}
-      layout={({children}) => <StatusBarContext value={setStatusBarStyle}>{children}</StatusBarContext>}
+      layout={({children}) => <StatusBarContext value={setStatusBarOverride}>{children}</StatusBarContext>}
       screenLayout={renderScreenBoundary}
       screenOptions={{
-        statusBarStyle: statusBarStyle ?? (isDark ? 'light' : 'dark'),
+        statusBarStyle: statusBarOverride?.style ?? (isDark ? 'light' : 'dark'),
         headerBackButtonDisplayMode: 'minimal',
         headerBackTitle: 'Back',
         headerShadowVisible: false,
