@@ -28,11 +28,11 @@ export async function waitUntil(
 }
 
 /**
- * Resolves when the relay has processed the feed's current response: the first request fetches it, and the fan-out has
- * been marked as started before the second one is saved, which precedes the third.
+ * Resolves when the fan-out of the feed's current response has been marked as started. The first request fetches it.
+ * The mark can be queued behind the saving of the second poll, but not of the third, which precedes the fourth request.
  */
 export async function waitUntilFeedIsApplied(feed: FakeFeed, timeoutMs?: number): Promise<void> {
-  const expectedRequestCount = feed.requests.length + 3;
+  const expectedRequestCount = feed.requests.length + 4;
   await waitUntil(() => feed.requests.length >= expectedRequestCount, timeoutMs);
 }
 
