@@ -6,13 +6,12 @@ import {useNow} from 'hooks/useNow';
 import {type ManualRefresh, useManualRefresh} from 'hooks/useRefresh';
 import {useRuntime} from 'hooks/useRuntime';
 import {type SourceResult, useSource} from 'hooks/useSource';
-import {isFresh} from 'network/queries/cache';
 import {ALERT_SOURCES} from 'network/queries/refresh';
 import {UNKNOWN_POSITION} from 'storage/locations';
 import type {SavedLocation} from 'types/location';
-import {MINUTE_MS} from 'utils/time';
+import {isFresh, MINUTE_MS} from 'utils/time';
 import {type LocationAlerts, selectLocationAlerts} from 'weather/alerts/locationAlerts';
-import {getExactCoordinates} from 'weather/coverage';
+import {getExactCoordinates} from 'weather/savedLocation';
 
 /** Longer than the poll interval. An older response no longer shows that there are no other alerts. */
 const MAX_CHECK_AGE_MS = 3 * MINUTE_MS;

@@ -13,7 +13,7 @@ import {requestNotificationPermission} from 'notifications/permissions';
 import {saveBriefing} from 'storage/briefings';
 import type {Briefing, BriefingDraft} from 'types/briefing';
 import type {SavedLocation} from 'types/location';
-import {isOutsideCoverage} from 'weather/coverage';
+import {isOutsideCoverage} from 'weather/savedLocation';
 
 /** Returns the briefings in order of time. */
 export function useBriefings(): Briefing[] {

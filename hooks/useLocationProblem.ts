@@ -2,7 +2,7 @@ import {useStore} from 'zustand';
 
 import {useRuntime} from 'hooks/useRuntime';
 import type {SavedLocation} from 'types/location';
-import {isOutsideCoverage} from 'weather/coverage';
+import {isOutsideCoverage} from 'weather/savedLocation';
 
 export type LocationProblem = 'noLocation' | 'notCovered' | 'noPosition';
 

@@ -6,10 +6,9 @@ import {useIsOnline} from 'hooks/useDeviceState';
 import {useNow} from 'hooks/useNow';
 import {useRuntime} from 'hooks/useRuntime';
 import {fetchPolygonWarnings} from 'network/nws/alerts';
-import {isFresh} from 'network/queries/cache';
 import type {Alert} from 'types/alert';
 import type {SavedLocation} from 'types/location';
-import {MINUTE_MS} from 'utils/time';
+import {isFresh, MINUTE_MS} from 'utils/time';
 import {selectActiveAlerts} from 'weather/alerts/activeAlerts';
 import {selectMapWarnings} from 'weather/radar/warnings';
 

@@ -4,13 +4,13 @@ import {useStore} from 'zustand';
 import {useIsOnline} from 'hooks/useDeviceState';
 import {useRuntime} from 'hooks/useRuntime';
 import {NoForecastError} from 'network/errors';
-import {isFresh} from 'network/queries/cache';
 import {updatePosition} from 'network/queries/position';
 import {refreshWeather} from 'network/queries/refresh';
 import {getSourceQuery} from 'network/queries/sourceQuery';
 import {SOURCES} from 'network/queries/sources';
 import type {SavedLocation} from 'types/location';
 import type {Snapshot, SourceData, SourceName} from 'types/snapshot';
+import {isFresh} from 'utils/time';
 
 /** The reason why a source has nothing to show. */
 export type MissingDataStatus = 'loading' | 'failed' | 'offline' | 'noForecast';

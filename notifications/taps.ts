@@ -3,8 +3,8 @@ import {z} from 'zod';
 import {markAlertNotified} from 'notifications/alerts/pushes';
 import type {Runtime} from 'runtime';
 import {CURRENT_LOCATION_ID, type SavedLocation} from 'types/location';
-import {hasAnyZoneKey} from 'weather/alerts/coverage';
 import {parsePushData} from 'weather/alerts/notification/pushData';
+import {hasAnyZoneKey} from 'weather/alerts/warnedArea';
 
 const briefingDataSchema = z.object({briefingLocationId: z.string()});
 

@@ -14,6 +14,11 @@ export function toEpochMs(instant: Instant): number {
   return typeof instant === 'number' ? instant : Date.parse(instant);
 }
 
+/** A `time` far in the future, after the clock was set back, is not fresh. */
+export function isFresh(time: number, now: number, maxAgeMs: number): boolean {
+  return Math.abs(now - time) < maxAgeMs;
+}
+
 /** Returns the calendar date of `instant` in `timeZone` as `yyyy-MM-dd`. */
 export function getLocalDate(instant: Instant, timeZone: string): string {
   return getWallClock(toEpochMs(instant), timeZone).localDate;

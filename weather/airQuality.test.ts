@@ -1,13 +1,13 @@
-import {getTime, getTimestamp} from 'tests/support/forecastSeries';
+import {getTimeAtHour, getTimestampAtHour} from 'tests/support/forecastSeries';
 import {getAirQualityHours, getAirQualityReading, getAqiCategory, getUvCategory} from 'weather/airQuality';
 
 const airQuality = {
-  time: getTimestamp(0),
+  time: getTimestampAtHour(0),
   usAqi: 42,
   pm25: 9.8,
   uvIndex: 0,
   mainPollutant: 'ozone',
-  hourly: Array.from({length: 72}, (_, hour) => ({time: getTimestamp(hour), usAqi: 100 + hour, uvIndex: 5})),
+  hourly: Array.from({length: 72}, (_, hour) => ({time: getTimestampAtHour(hour), usAqi: 100 + hour, uvIndex: 5})),
 };
 
 test.each([
@@ -45,12 +45,12 @@ test.each([
 });
 
 test('a reading under 2 h old is current', () => {
-  expect(getAirQualityReading(airQuality, getTime(1.9))).toMatchObject({usAqi: 42, pm25: 9.8, isForecast: false});
+  expect(getAirQualityReading(airQuality, getTimeAtHour(1.9))).toMatchObject({usAqi: 42, pm25: 9.8, isForecast: false});
 });
 
 test("an older reading is replaced by the current hour's forecast", () => {
-  expect(getAirQualityReading(airQuality, getTime(14.5))).toEqual({
-    time: getTimestamp(14),
+  expect(getAirQualityReading(airQuality, getTimeAtHour(14.5))).toEqual({
+    time: getTimestampAtHour(14),
     usAqi: 114,
     pm25: null,
     uvIndex: 5,
@@ -60,10 +60,10 @@ test("an older reading is replaced by the current hour's forecast", () => {
 });
 
 test('there is no reading after the forecast ends', () => {
-  expect(getAirQualityReading(airQuality, getTime(72))).toBeNull();
+  expect(getAirQualityReading(airQuality, getTimeAtHour(72))).toBeNull();
 });
 
 test('the chart has the 48 hours that begin with the current one', () => {
-  const hours = getAirQualityHours(airQuality, getTime(10.5));
+  const hours = getAirQualityHours(airQuality, getTimeAtHour(10.5));
   expect([hours[0].usAqi, hours.at(-1).usAqi]).toEqual([110, 157]);
 });

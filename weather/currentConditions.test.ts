@@ -1,8 +1,8 @@
-import {createHours, getTime} from 'tests/support/forecastSeries';
+import {createHours, getTimeAtHour} from 'tests/support/forecastSeries';
 import {createObservation} from 'tests/support/models';
 import {convertObservation, getCurrentConditions} from 'weather/currentConditions';
 
-const NOW = getTime(13.75);
+const NOW = getTimeAtHour(13.75);
 const hourly = createHours(24, [[13, 14, {tempF: 20, windMph: 15, shortText: 'Light Snow', condition: 'snow'}]]);
 
 test('a usable observation takes precedence over the forecast', () => {
@@ -56,7 +56,7 @@ test('an observed calm is not replaced by the forecast wind', () => {
 });
 
 test('there are no conditions once the observation and the forecast are both out of date', () => {
-  expect(getCurrentConditions(createObservation(), hourly, getTime(24))).toBeNull();
+  expect(getCurrentConditions(createObservation(), hourly, getTimeAtHour(24))).toBeNull();
 });
 
 test('conversion keeps a missing reading null', () => {

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import {createPeriods, createWindow, getTime, getTimestamp} from 'tests/support/forecastSeries';
+import {createPeriods, createWindow, getTimeAtHour, getTimestampAtHour} from 'tests/support/forecastSeries';
 import {getLocalDate, getStartOfLocalDate, MINUTE_MS} from 'utils/time';
 import {getTemperatureRange, groupForecastDays} from 'weather/forecastDays';
 
 const periods = createPeriods({dayCount: 3, overrides: [80, 50, 70, 0, 90, 60].map(tempF => ({tempF}))});
 
 function groupAtHour(hour, input = periods) {
-  return groupForecastDays(input, getTime(hour), 'America/Denver');
+  return groupForecastDays(input, getTimeAtHour(hour), 'America/Denver');
 }
 
 test('a day period supplies the high and the following night the low', () => {
@@ -23,7 +23,7 @@ test("in the evening, Tonight has only a low and the location's date", () => {
 });
 
 test("Overnight is its own row and does not supply the coming night's low", () => {
-  const overnight = {...periods[1], name: 'Overnight', startTime: getTimestamp(26)};
+  const overnight = {...periods[1], name: 'Overnight', startTime: getTimestampAtHour(26)};
   expect(groupAtHour(26.5, [overnight, periods[2], periods[3]])).toMatchObject([
     {name: 'Overnight', isOvernight: true, highF: null, lowF: 50},
     {name: 'Today', isOvernight: false, highF: 70, lowF: 0},

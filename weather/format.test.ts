@@ -10,7 +10,6 @@ import {
   formatVisibility,
   formatWind,
   formatWindSpeed,
-  getCompassPoint,
   joinMeasurement,
 } from 'weather/format';
 import {convertCToF} from 'weather/units';
@@ -64,18 +63,6 @@ test.each([
   [null, 200, '—'],
 ])('a wind of %s mph from %s° is displayed as %s', (windMph, windDirDeg, expected) => {
   expect(joinMeasurement(formatWind({windMph, windDirDeg}, 'mph'))).toBe(expected);
-});
-
-test.each([
-  [11, 'N', 'north'],
-  [12, 'NNE', 'north-northeast'],
-  [90, 'E', 'east'],
-  [225, 'SW', 'southwest'],
-  [348, 'NNW', 'north-northwest'],
-  [349, 'N', 'north'],
-  [360, 'N', 'north'],
-])('the compass point of %d° is %s', (directionDeg, short, spoken) => {
-  expect(getCompassPoint(directionDeg)).toEqual({short, spoken});
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import type {Units} from 'types/settings';
 import {joinParts} from 'utils/text';
+import {getCompassPoint} from 'weather/compass';
 import type {PrecipitationKind} from 'weather/precipitation';
 import type {Amount} from 'weather/precipitationAmounts';
 import {convertDistance, convertMmToInches, convertPressure, convertTemperature, convertWindSpeed} from 'weather/units';
@@ -14,26 +15,6 @@ export interface Measurement {
 
 const MISSING_MEASUREMENT: Measurement = {value: MISSING_VALUE, unit: ''};
 const DISTANCE_UNITS = {mph: 'mi', kmh: 'km'};
-
-const NORTH = {short: 'N', spoken: 'north'};
-const COMPASS_POINTS = [
-  NORTH,
-  {short: 'NNE', spoken: 'north-northeast'},
-  {short: 'NE', spoken: 'northeast'},
-  {short: 'ENE', spoken: 'east-northeast'},
-  {short: 'E', spoken: 'east'},
-  {short: 'ESE', spoken: 'east-southeast'},
-  {short: 'SE', spoken: 'southeast'},
-  {short: 'SSE', spoken: 'south-southeast'},
-  {short: 'S', spoken: 'south'},
-  {short: 'SSW', spoken: 'south-southwest'},
-  {short: 'SW', spoken: 'southwest'},
-  {short: 'WSW', spoken: 'west-southwest'},
-  {short: 'W', spoken: 'west'},
-  {short: 'WNW', spoken: 'west-northwest'},
-  {short: 'NW', spoken: 'northwest'},
-  {short: 'NNW', spoken: 'north-northwest'},
-];
 
 /** `16 mph` or `—`. */
 export function joinMeasurement({value, unit}: Measurement): string {
@@ -59,11 +40,6 @@ export function formatTemperature(tempF: number | null, tempUnit: Units['tempUni
 /** `59%`. */
 export function formatPercent(valuePct: number | null): string {
   return valuePct === null ? MISSING_VALUE : `${formatNumber(valuePct)}%`;
-}
-
-/** Returns the nearest of the 16 compass points to `directionDeg` (0 to 360). */
-export function getCompassPoint(directionDeg: number): {short: string; spoken: string} {
-  return COMPASS_POINTS[Math.round((directionDeg / 360) * COMPASS_POINTS.length)] ?? NORTH;
 }
 
 /** `16 mph`. */

@@ -1,33 +1,33 @@
-import {createGrid, createHours, createWindow, getTime} from 'tests/support/forecastSeries';
+import {createGrid, createHours, createWindow, getTimeAtHour} from 'tests/support/forecastSeries';
 import {getChartHours, getCurrentHour, getGustMph, getUnendedHours} from 'weather/hourly';
 
 const hourly = createHours(54);
 
 test.each([13, 13.99])('at hour %d, the hours before 13:00 have ended', hour => {
-  expect(getUnendedHours(hourly, getTime(hour))).toEqual(hourly.slice(13));
+  expect(getUnendedHours(hourly, getTimeAtHour(hour))).toEqual(hourly.slice(13));
 });
 
 test('the current hour is the one that contains now', () => {
-  expect(getCurrentHour(hourly, getTime(13.5))).toBe(hourly[13]);
+  expect(getCurrentHour(hourly, getTimeAtHour(13.5))).toBe(hourly[13]);
 });
 
 test.each([-0.5, 54])('hour %d is outside the forecast and has no current hour', hour => {
-  expect(getCurrentHour(hourly, getTime(hour))).toBeNull();
+  expect(getCurrentHour(hourly, getTimeAtHour(hour))).toBeNull();
 });
 
 test('a chart has the hours of its window', () => {
-  expect(getChartHours(hourly, createWindow(24, 54), getTime(13))).toEqual({
+  expect(getChartHours(hourly, createWindow(24, 54), getTimeAtHour(13))).toEqual({
     hours: hourly.slice(24),
     isTruncated: false,
   });
 });
 
 test('a chart omits ended hours', () => {
-  expect(getChartHours(hourly, createWindow(0, 30), getTime(13.5)).hours).toEqual(hourly.slice(13, 30));
+  expect(getChartHours(hourly, createWindow(0, 30), getTimeAtHour(13.5)).hours).toEqual(hourly.slice(13, 30));
 });
 
 test('a chart is truncated when the forecast ends inside its window', () => {
-  expect(getChartHours(hourly, createWindow(48, 78), getTime(13))).toEqual({
+  expect(getChartHours(hourly, createWindow(48, 78), getTimeAtHour(13))).toEqual({
     hours: hourly.slice(48),
     isTruncated: true,
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {createGrid, createHours, getTime} from 'tests/support/forecastSeries';
+import {createGrid, createHours, getTimeAtHour} from 'tests/support/forecastSeries';
 import {getSummary} from 'weather/summary';
 
 const US_UNITS = {tempUnit: 'F', windUnit: 'mph', pressureUnit: 'inHg'};
@@ -12,7 +12,7 @@ function createRange(startHour, endHour, precipPct, condition = 'rain') {
 
 function summarizeRanges(ranges, {hour = 13.2, hourCount = 72, grid, units = US_UNITS, is24Hour = false} = {}) {
   const timeFormat = {timeZone: 'America/Denver', is24Hour};
-  return getSummary({hourly: createHours(hourCount, ranges), grid, now: getTime(hour), units, timeFormat});
+  return getSummary({hourly: createHours(hourCount, ranges), grid, now: getTimeAtHour(hour), units, timeFormat});
 }
 
 describe('probability', () => {

@@ -6,6 +6,7 @@ import {WindCompass} from 'components/forecast/WindCompass';
 import {useUnits} from 'hooks/useSettings';
 import {useIsLargeText} from 'theme';
 import type {Observation} from 'types/observation';
+import {getCompassPoint} from 'weather/compass';
 import {convertObservation} from 'weather/currentConditions';
 import {
   formatPercent,
@@ -14,7 +15,6 @@ import {
   formatVisibility,
   formatWind,
   formatWindSpeed,
-  getCompassPoint,
 } from 'weather/format';
 
 const MIN_SCREEN_WIDTH_FOR_COMPASS = 350;

@@ -6,7 +6,7 @@ import type {LocationProps} from 'components/locations/locationProps';
 import {describeArea} from 'components/locations/locationText';
 import {useMonitoring} from 'hooks/useMonitoring';
 import {useHasPositionPermission} from 'hooks/usePosition';
-import {isOutsideCoverage} from 'weather/coverage';
+import {isOutsideCoverage} from 'weather/savedLocation';
 
 export function MonitoredLocationRow({location}: LocationProps): ReactNode {
   const {isMonitored, setMonitored} = useMonitoring(location);

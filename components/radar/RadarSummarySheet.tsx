@@ -18,10 +18,10 @@ import type {Alert} from 'types/alert';
 import type {Coordinates} from 'types/location';
 import {joinParts, spellOutUnits} from 'utils/text';
 import {formatTimeWithDay} from 'utils/timeFormat';
-import {isInsideWarnedPolygon} from 'weather/alerts/coverage';
 import {formatShortArea} from 'weather/alerts/text/area';
 import {getAlertTitle} from 'weather/alerts/text/labels';
 import {formatAlertTiming} from 'weather/alerts/text/timing';
+import {isInsideWarnedPolygon} from 'weather/alerts/warnedArea';
 import {describeEchoes} from 'weather/radar/echoText';
 
 interface EchoSummaryProps extends LocationProps {

@@ -6,8 +6,8 @@ import type {MapPolygon, MapViewProps} from 'services/mapView';
 import {type MapColors, useMapColors} from 'theme/mapColors';
 import type {Alert} from 'types/alert';
 import type {Coordinates} from 'types/location';
-import {isInsideWarnedPolygon} from 'weather/alerts/coverage';
 import {isEmergency} from 'weather/alerts/text/labels';
+import {isInsideWarnedPolygon} from 'weather/alerts/warnedArea';
 import {getMapPriority} from 'weather/radar/warnings';
 
 const FILL_ALPHA_HEX = '24';

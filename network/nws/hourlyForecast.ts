@@ -6,8 +6,8 @@ import {convertValue, createOptionalQuantitySchema} from 'network/nws/quantity';
 import {getGridpointPath, requestNws} from 'network/nws/request';
 import {type HourlyPoint, hourlyPointSchema} from 'types/forecast';
 import type {GridCell} from 'types/location';
+import {parseDirectionDeg} from 'weather/compass';
 
-const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 const WIND_SPEED_PATTERN = /(\d+) (mph|km\/h)$/;
 
 /** Parses `10 mph` or `16 km/h`. A range such as `10 to 20 mph` gives its upper bound. */
@@ -20,16 +20,11 @@ function parseWindSpeedMph(text: string): number | null {
   return match[2] === 'mph' ? speed : convertValue(speed, 'km_h-1', 'mph');
 }
 
-function parseWindDirectionDeg(compassPoint: string): number | null {
-  const index = COMPASS_POINTS.indexOf(compassPoint);
-  return index === -1 ? null : (index * 360) / COMPASS_POINTS.length;
-}
-
 const periodSchema = basePeriodSchema
   .extend({
     relativeHumidity: createOptionalQuantitySchema('percent'),
     windSpeed: z.union([z.string().transform(parseWindSpeedMph), createOptionalQuantitySchema('mph')]),
-    windDirection: z.string().transform(parseWindDirectionDeg).catch(null),
+    windDirection: z.string().transform(parseDirectionDeg).catch(null),
   })
   .transform(period => ({
     ...convertBasePeriod(period),

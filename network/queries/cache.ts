@@ -3,14 +3,10 @@ import type {QueryFilters} from '@tanstack/react-query';
 import type {Runtime} from 'runtime';
 import type {Clock} from 'services/deviceServices';
 import type {Snapshot, SourceName} from 'types/snapshot';
+import {isFresh} from 'utils/time';
 
 interface SnapshotQuery {
   state: {data: Snapshot<unknown> | undefined};
-}
-
-/** A `fetchedAt` far in the future, after the clock was set back, is not fresh. */
-export function isFresh(fetchedAt: number, now: number, maxAgeMs: number): boolean {
-  return Math.abs(now - fetchedAt) < maxAgeMs;
 }
 
 /** Returns a `staleTime` option that measures a snapshot's age on `clock`, also across restarts. */

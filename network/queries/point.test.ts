@@ -2,7 +2,8 @@ import {NoForecastError} from 'network/errors';
 import {refreshWeather} from 'network/queries/refresh';
 import {loadSource} from 'network/queries/sourceQuery';
 import {findLocation} from 'storage/locations';
-import {completeRefresh, createHeadlessRuntime, listRequestedEndpoints} from 'tests/support/headlessRuntime';
+import {completeRefresh, createHeadlessRuntime} from 'tests/support/headlessRuntime';
+import {listRequestedEndpoints} from 'tests/support/requestLog';
 import {DAY_MS} from 'utils/time';
 
 function getDenver(runtime) {

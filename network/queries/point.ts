@@ -1,10 +1,10 @@
 import {isNotFoundError, NoForecastError, NotCoveredError} from 'network/errors';
 import {fetchPoint} from 'network/nws/points';
-import {createStaleTime, discardWeather, getSourceQueryKey, isFresh} from 'network/queries/cache';
+import {createStaleTime, discardWeather, getSourceQueryKey} from 'network/queries/cache';
 import type {Runtime} from 'runtime';
 import {findLocation, updateLocation} from 'storage/locations';
 import type {Coordinates, ForecastPoint, GridCell, SavedLocation} from 'types/location';
-import {DAY_MS} from 'utils/time';
+import {DAY_MS, isFresh} from 'utils/time';
 
 const POINT_MAX_AGE_MS = DAY_MS;
 

@@ -1,11 +1,10 @@
-import {isFresh} from 'network/queries/cache';
 import {updatePosition} from 'network/queries/position';
 import {pollWeather} from 'network/queries/refresh';
 import type {Runtime} from 'runtime';
 import type {Unsubscribe} from 'services/deviceServices';
 import {findLocation} from 'storage/locations';
 import {CURRENT_LOCATION_ID} from 'types/location';
-import {MINUTE_MS} from 'utils/time';
+import {isFresh, MINUTE_MS} from 'utils/time';
 
 const POLL_INTERVAL_MS = MINUTE_MS;
 const POLLS_PER_RETRY = 5;

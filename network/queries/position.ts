@@ -1,13 +1,13 @@
-import {discardWeather, isFresh} from 'network/queries/cache';
+import {discardWeather} from 'network/queries/cache';
 import {ALERT_SOURCES, type RefreshOptions, refreshWeather} from 'network/queries/refresh';
 import type {Runtime} from 'runtime';
 import type {PermissionStatus, Position} from 'services/deviceServices';
 import {findLocation, UNKNOWN_POSITION, updateLocation} from 'storage/locations';
 import {CURRENT_LOCATION_ID} from 'types/location';
 import {getDistanceKm, roundCoordinates} from 'utils/coordinates';
-import {MINUTE_MS, SECOND_MS} from 'utils/time';
+import {isFresh, MINUTE_MS, SECOND_MS} from 'utils/time';
 import {rejectAfterTimeout} from 'utils/timeout';
-import {getLastKnownZones} from 'weather/coverage';
+import {getLastKnownZones} from 'weather/savedLocation';
 
 const POSITION_TIMEOUT_MS = 10 * SECOND_MS;
 /** A smaller difference between two positions is measurement noise. */

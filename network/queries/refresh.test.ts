@@ -1,7 +1,8 @@
 import {updatePosition} from 'network/queries/position';
 import {pollWeather, refreshWeather} from 'network/queries/refresh';
 import {updateSettings} from 'storage/settings';
-import {completeRefresh, createHeadlessRuntime, listRequestedEndpoints} from 'tests/support/headlessRuntime';
+import {completeRefresh, createHeadlessRuntime} from 'tests/support/headlessRuntime';
+import {listRequestedEndpoints} from 'tests/support/requestLog';
 import {MINUTE_MS} from 'utils/time';
 
 const ALERT_ENDPOINTS = ['pointAlerts', 'zoneAlerts'];

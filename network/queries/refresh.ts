@@ -7,7 +7,7 @@ import type {Runtime} from 'runtime';
 import {findLocation} from 'storage/locations';
 import type {SourceName} from 'types/snapshot';
 import {logger} from 'utils/logger';
-import {isOutsideCoverage} from 'weather/coverage';
+import {isOutsideCoverage} from 'weather/savedLocation';
 
 export const ALERT_SOURCES: readonly SourceName[] = ['pointAlerts', 'zoneAlerts'];
 const WEATHER_SOURCES: readonly SourceName[] = [

@@ -7,7 +7,7 @@ import type {Runtime} from 'runtime';
 import {findLocation} from 'storage/locations';
 import type {SavedLocation} from 'types/location';
 import type {Snapshot, SourceData, SourceName} from 'types/snapshot';
-import {isOutsideCoverage} from 'weather/coverage';
+import {isOutsideCoverage} from 'weather/savedLocation';
 
 interface SourceQuery<Data> {
   queryKey: readonly unknown[];

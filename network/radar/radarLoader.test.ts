@@ -1,6 +1,7 @@
 import {DENVER} from 'tests/support/providerClient';
-import {createPng, getQueries} from 'tests/support/radar';
+import {createPng} from 'tests/support/radar';
 import {loadLoop, runRoundTrips, startLoader} from 'tests/support/radarLoader';
+import {listRequestParameters} from 'tests/support/requestLog';
 import {MINUTE_MS} from 'utils/time';
 
 jest.useFakeTimers();
@@ -45,7 +46,7 @@ test('after 10 min only the missing frames are requested', async () => {
   await runRoundTrips();
 
   expect(getClockTimes().at(-1)).toBe('18:48');
-  expect(getQueries(device, 'radarImage')).toHaveLength(3);
+  expect(listRequestParameters(device, 'radarImage')).toHaveLength(3);
 });
 
 test('a small pan requests nothing', async () => {

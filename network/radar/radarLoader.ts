@@ -3,13 +3,12 @@ import {isCancel} from 'axios';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import {describeError} from 'network/errors';
-import {isFresh} from 'network/queries/cache';
 import {createFrameCache} from 'network/radar/frameCache';
 import {fetchRadarImage, fetchRadarTimes} from 'network/radar/wms';
 import type {DeviceServices} from 'services/deviceServices';
 import type {Viewport} from 'types/map';
 import {logger} from 'utils/logger';
-import {MINUTE_MS} from 'utils/time';
+import {isFresh, MINUTE_MS} from 'utils/time';
 import {isInLoop, type RadarFrame, selectFrameTimes} from 'weather/radar/frames';
 import {type ImageArea, selectImageArea} from 'weather/radar/imageArea';
 import {getVisiblePart} from 'weather/radar/mercator';

@@ -1,6 +1,6 @@
 import {FAILURES, RETRY_DURATION_MS} from 'tests/support/faults';
-import {getQueries} from 'tests/support/radar';
 import {loadLoop, runRoundTrips, startLoader} from 'tests/support/radarLoader';
+import {listRequestParameters} from 'tests/support/requestLog';
 import {MINUTE_MS} from 'utils/time';
 
 jest.useFakeTimers();
@@ -21,7 +21,7 @@ test('after the two newest images fail, no other is requested', async () => {
 
   await runRoundTrips();
 
-  expect(getQueries(device, 'radarImage')).toHaveLength(2);
+  expect(listRequestParameters(device, 'radarImage')).toHaveLength(2);
 });
 
 test.each([

@@ -5,8 +5,8 @@ import {handleForegroundPush} from 'notifications/alerts/pushes';
 import type {Runtime} from 'runtime';
 import type {Unsubscribe} from 'services/deviceServices';
 import type {SavedLocation} from 'types/location';
-import {hasAnyZoneKey} from 'weather/alerts/coverage';
 import type {NotificationRecord} from 'weather/alerts/notification/records';
+import {hasAnyZoneKey} from 'weather/alerts/warnedArea';
 
 /** Includes the count, because a newly monitored location may have no zones yet. */
 function getMonitoringKey(locations: SavedLocation[]): string {

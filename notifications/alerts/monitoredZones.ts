@@ -1,5 +1,5 @@
 import type {SavedLocation, ZoneCodes} from 'types/location';
-import {getLastKnownZones} from 'weather/coverage';
+import {getLastKnownZones} from 'weather/savedLocation';
 
 /**
  * Returns the distinct zones of the monitored locations whose point lookup has answered. They are sorted, so that

@@ -1,11 +1,10 @@
-import {isFresh} from 'network/queries/cache';
 import {tryOperation} from 'notifications/tryOperation';
 import type {Runtime} from 'runtime';
 import type {PushGateway} from 'services/pushGateway';
 import {updateMonitoringState} from 'storage/monitoring';
 import {updateSettings} from 'storage/settings';
 import type {ZoneCodes} from 'types/location';
-import {DAY_MS, SECOND_MS} from 'utils/time';
+import {DAY_MS, isFresh, SECOND_MS} from 'utils/time';
 import {rejectAfterTimeout} from 'utils/timeout';
 
 /** iOS never answers a token request while it cannot reach APNs. */

@@ -3,7 +3,7 @@ import type {Pool} from 'pg';
 import {type Database, runPooledTransaction} from 'relay/database/connection';
 import {removePlatformPrefix} from 'relay/pushToken';
 import type {ZoneCodes} from 'types/location';
-import {getLocationZoneKeys} from 'weather/alerts/coverage';
+import {getLocationZoneKeys} from 'weather/alerts/warnedArea';
 
 /** pg returns a bigint as a string. */
 export type SubscriptionId = string;

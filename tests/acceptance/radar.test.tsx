@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
-import {getQueries} from 'tests/support/radar';
 import {getOverlayUri, getTimestampText, performMapGesture} from 'tests/support/radarScreen';
 import {advanceTimers, renderScenario} from 'tests/support/renderApp';
+import {listRequestParameters} from 'tests/support/requestLog';
 import {openTab, pressControl} from 'tests/support/userActions';
 
 function getRequestedMetersPerPixel(device) {
-  const {bbox, width} = getQueries(device, 'radarImage').at(-1);
+  const {bbox, width} = listRequestParameters(device, 'radarImage').at(-1);
   const [minX, , maxX] = bbox.split(',');
   return Math.round((maxX - minX) / width);
 }

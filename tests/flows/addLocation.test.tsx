@@ -4,13 +4,13 @@ import {
   addCity,
   getHomeTitle,
   listCardNames,
-  listRequestUrls,
   openLocations,
   openSearch,
   renameLocation,
   typeQuery,
 } from 'tests/support/locationActions';
 import {advanceTimers, changeDevice, createDevice, renderApp} from 'tests/support/renderApp';
+import {listRequestUrls} from 'tests/support/requestLog';
 import {chooseLocation, openTab, pressControl} from 'tests/support/userActions';
 
 const BOISE = 'Boise, Idaho';

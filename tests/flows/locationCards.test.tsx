@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {getCard, getHomeTitle, listRequestUrls, monitorLocation, openLocations} from 'tests/support/locationActions';
+import {getCard, getHomeTitle, monitorLocation, openLocations} from 'tests/support/locationActions';
 import {advanceClock, advanceTimers, createDevice, renderApp, renderScenario, resumeApp} from 'tests/support/renderApp';
+import {listRequestUrls} from 'tests/support/requestLog';
 import {openTab, pressControl, pullToRefresh} from 'tests/support/userActions';
 
 const OPEN_SETTINGS_CALL = {name: 'openSettings'};

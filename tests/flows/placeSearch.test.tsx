@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, StyleSheet} from 'react-native';
 
-import {getHomeTitle, listRequestUrls, submitQuery, typeQuery} from 'tests/support/locationActions';
+import {getHomeTitle, submitQuery, typeQuery} from 'tests/support/locationActions';
 import {advanceTimers, changeDevice, renderScenario} from 'tests/support/renderApp';
+import {listRequestUrls} from 'tests/support/requestLog';
 import {pressControl} from 'tests/support/userActions';
 
 const ADDRESS = '400 Broad St, Seattle, WA';

@@ -3,9 +3,9 @@ import {AccessibilityInfo} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {Typography} from 'components/text';
-import {getQueries} from 'tests/support/radar';
 import {getTimestampText, openRadarWithMockMap} from 'tests/support/radarScreen';
 import {advanceClock, advanceTimers, changeDevice} from 'tests/support/renderApp';
+import {listRequestParameters} from 'tests/support/requestLog';
 import {chooseLocation, openTab, pressControl} from 'tests/support/userActions';
 import {MINUTE_MS} from 'utils/time';
 
@@ -90,7 +90,9 @@ test.each([
   await advanceTimers(2000);
 
   expect(getTimestampText()).toBe('1:38 PM');
-  expect(['radarTimes', 'radarImage', 'areaAlerts'].flatMap(endpoint => getQueries(device, endpoint))).toEqual([]);
+  expect(
+    ['radarTimes', 'radarImage', 'areaAlerts'].flatMap(endpoint => listRequestParameters(device, endpoint)),
+  ).toEqual([]);
 });
 
 test('a paused loop shows the newest frame on the next visit', async () => {

@@ -2,11 +2,11 @@ import {listRecordings, readRecording, TEMPLATE_TIME} from 'tests/recordings/rea
 import {getIds, getWords} from 'tests/support/alerts';
 import {alertSchema} from 'types/alert';
 import {selectActiveAlerts} from 'weather/alerts/activeAlerts';
-import {getAlertZoneKeys} from 'weather/alerts/coverage';
 import {selectLocationAlerts} from 'weather/alerts/locationAlerts';
 import {parseAlertCollection} from 'weather/alerts/parsing/alertResponse';
 import {getAlertTitle, isEmergency} from 'weather/alerts/text/labels';
 import {getAlertSections} from 'weather/alerts/text/sections';
+import {getAlertZoneKeys} from 'weather/alerts/warnedArea';
 
 const TIME_FORMAT = {timeZone: 'America/Chicago', is24Hour: false};
 /** These labels become the What, Where and When headings. */

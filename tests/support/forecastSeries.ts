@@ -6,23 +6,23 @@ import {addLocalDays, HOUR_MS} from 'utils/time';
 const ORIGIN = Date.parse('2026-05-19T00:00:00-06:00');
 
 /** Returns the time `hour` hours after the midnight that begins Tuesday, May 19, 2026 in Denver. */
-export function getTime(hour) {
+export function getTimeAtHour(hour) {
   return ORIGIN + hour * HOUR_MS;
 }
 
-export function getTimestamp(hour) {
-  return new Date(getTime(hour)).toISOString();
+export function getTimestampAtHour(hour) {
+  return new Date(getTimeAtHour(hour)).toISOString();
 }
 
 export function createWindow(startHour, endHour) {
-  return {startMs: getTime(startHour), endMs: getTime(endHour)};
+  return {startMs: getTimeAtHour(startHour), endMs: getTimeAtHour(endHour)};
 }
 
 /** Creates the hours from 0 to `hourCount`. Each range is `[startHour, endHour, overrides]`. */
 export function createHours(hourCount, ranges = []) {
   return Array.from({length: hourCount}, (_, hour) => {
     const overrides = ranges.find(([startHour, endHour]) => startHour <= hour && hour < endHour)?.[2];
-    return createHourlyPoint({startTime: getTimestamp(hour), ...overrides});
+    return createHourlyPoint({startTime: getTimestampAtHour(hour), ...overrides});
   });
 }
 
@@ -31,8 +31,8 @@ export function createGrid(layers) {
   const grid = {precipitationMm: [], snowMm: [], iceMm: [], windGustKmh: []};
   for (const [name, intervals] of Object.entries(layers)) {
     grid[name] = intervals.map(([start, end, value]) => ({
-      startTime: getTimestamp(start),
-      endTime: getTimestamp(end),
+      startTime: getTimestampAtHour(start),
+      endTime: getTimestampAtHour(end),
       value,
     }));
   }

@@ -18,7 +18,3 @@ export async function completeRefresh(runtime, locationId, options) {
   await jest.advanceTimersByTimeAsync(RETRY_DURATION_MS);
   return result;
 }
-
-export function listRequestedEndpoints(device) {
-  return device.providers.requests.map(request => request.endpoint);
-}

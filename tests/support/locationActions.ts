@@ -72,7 +72,3 @@ export function getCard(locationName) {
 export function getHomeTitle(locationName) {
   return screen.getByRole('button', {name: `${locationName}, change location`});
 }
-
-export function listRequestUrls(device, endpoint) {
-  return device.providers.requests.filter(request => request.endpoint === endpoint).map(request => request.url);
-}

@@ -13,10 +13,3 @@ export function createPng(size = 1, pixels = []) {
   pixels.forEach(([column, row, rgb]) => data.set([...rgb, 255], 4 * (row * size + column)));
   return encode({width: size, height: size, data}).slice().buffer;
 }
-
-/** Returns the query parameters of the device's requests to `endpoint`. */
-export function getQueries(device, endpoint) {
-  return device.providers.requests
-    .filter(request => request.endpoint === endpoint)
-    .map(({url}) => Object.fromEntries(new URL(url).searchParams));
-}

@@ -1,9 +1,9 @@
 import type {Alert} from 'types/alert';
 import type {TimeFormat} from 'utils/timeFormat';
-import {getAlertZoneKeys} from 'weather/alerts/coverage';
 import {createRecordTemplate, isRepetition, type NotificationRecord} from 'weather/alerts/notification/records';
 import {getAlertTitle, getThreatLabels} from 'weather/alerts/text/labels';
 import {formatAlertTiming} from 'weather/alerts/text/timing';
+import {getAlertZoneKeys} from 'weather/alerts/warnedArea';
 
 interface AnnouncementInput {
   activeAlerts: readonly Alert[];

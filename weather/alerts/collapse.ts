@@ -1,8 +1,8 @@
 import type {Alert} from 'types/alert';
 import {toEpochMs} from 'utils/time';
-import {getAlertZoneKeys} from 'weather/alerts/coverage';
 import {getEventKey} from 'weather/alerts/eventKey';
 import {getTimeRange, hasTimeOverlap, isCancellation} from 'weather/alerts/validity';
+import {getAlertZoneKeys} from 'weather/alerts/warnedArea';
 
 const UNKNOWN_ZONE_KEY = 'unknown';
 

@@ -1,8 +1,8 @@
 import hashText from '@emotion/hash';
 
 import type {Alert} from 'types/alert';
-import {getAlertZoneKeys} from 'weather/alerts/coverage';
 import {getCustomHeadline} from 'weather/alerts/text/labels';
+import {getAlertZoneKeys} from 'weather/alerts/warnedArea';
 
 function getIdentifyingFields(alert: Alert): unknown[] {
   // Two evacuation orders from one sender for one county are different events unless their content is equal.

@@ -3,10 +3,10 @@ import type {Coordinates, ZoneCodes} from 'types/location';
 import type {Snapshot} from 'types/snapshot';
 import {MINUTE_MS} from 'utils/time';
 import {collapseAlerts} from 'weather/alerts/collapse';
-import {getAlertZoneKeys, isAddressedTo, isInsideWarnedPolygon} from 'weather/alerts/coverage';
 import {getEventKey} from 'weather/alerts/eventKey';
 import {compareAlerts} from 'weather/alerts/ordering';
 import {hasAlertEnded, isAlertActive, isCancellation} from 'weather/alerts/validity';
+import {getAlertZoneKeys, isAddressedTo, isInsideWarnedPolygon} from 'weather/alerts/warnedArea';
 
 /**
  * The service caches each response for 30 s and a request can be retried, so of two responses fetched within this

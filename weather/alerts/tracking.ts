@@ -1,9 +1,9 @@
 import type {Alert} from 'types/alert';
 import type {ZoneCodes} from 'types/location';
 import {MINUTE_MS, toEpochMs} from 'utils/time';
-import {isAddressedTo} from 'weather/alerts/coverage';
 import {findCurrentAlert, type LocationAlerts} from 'weather/alerts/locationAlerts';
 import {hasAlertEnded} from 'weather/alerts/validity';
+import {isAddressedTo} from 'weather/alerts/warnedArea';
 
 /** How long after `sent`, which is rounded down to the minute, a cached response can still omit a message. */
 const MAX_PUBLICATION_DELAY_MS = 3 * MINUTE_MS;

@@ -1,5 +1,6 @@
 import type {Units} from 'types/settings';
-import {formatDistance, getCompassPoint, joinMeasurement} from 'weather/format';
+import {getCompassPoint} from 'weather/compass';
+import {formatDistance, joinMeasurement} from 'weather/format';
 import {type Echo, SEARCH_RADIUS_KM} from 'weather/radar/echoes';
 
 /** Weaker echoes are mostly cloud, insects and ground clutter. */

@@ -10,8 +10,8 @@ import {useLocations} from 'hooks/useLocations';
 import {CARD_PADDING} from 'theme';
 import type {Alert} from 'types/alert';
 import type {SavedLocation} from 'types/location';
-import {isInsideWarnedPolygon} from 'weather/alerts/coverage';
-import {getExactCoordinates} from 'weather/coverage';
+import {isInsideWarnedPolygon} from 'weather/alerts/warnedArea';
+import {getExactCoordinates} from 'weather/savedLocation';
 
 /** Returns null when the position of `location` is too uncertain to tell. */
 function isLocationInside(alert: Alert, location: SavedLocation | undefined): boolean | null {

@@ -13,10 +13,10 @@ import {useTimeFormat} from 'hooks/useTimeFormat';
 import {ALERT_COLORS, BUTTON_RADIUS, CARD_PADDING, useIsLargeText} from 'theme';
 import type {Alert} from 'types/alert';
 import {joinParts, spellOutUnits} from 'utils/text';
-import {getLocationZoneKeys} from 'weather/alerts/coverage';
 import {formatShortArea} from 'weather/alerts/text/area';
 import {EMERGENCY_MESSAGE, getAlertTitle, isEmergency} from 'weather/alerts/text/labels';
 import {formatRowTiming, getTimelineSpan} from 'weather/alerts/text/timing';
+import {getLocationZoneKeys} from 'weather/alerts/warnedArea';
 
 function EmergencyHeader(): ReactNode {
   return (

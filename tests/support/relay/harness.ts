@@ -4,8 +4,8 @@ import {getQueueDepth} from 'relay/delivery/queue';
 import {TULSA_ZONES} from 'tests/support/alerts';
 import {startDatabaseProxy} from 'tests/support/relay/databaseFaults';
 import {createDistantAdvisory} from 'tests/support/relay/features';
-import {getLocationZoneKeys} from 'weather/alerts/coverage';
 import {parsePushData} from 'weather/alerts/notification/pushData';
+import {getLocationZoneKeys} from 'weather/alerts/warnedArea';
 
 const TEST_SETTINGS = {APP_ID: 'app.fairvane', POLL_INTERVAL_SECONDS: '0.02', RATE_LIMIT_PER_MINUTE: '100000'};
 const PRELOAD_PATHS = ['./tests/support/relay/polyfillNode20.js'];

@@ -1,10 +1,10 @@
 import type {Alert} from 'types/alert';
 import type {ZoneCodes} from 'types/location';
 import {collapseAlerts} from 'weather/alerts/collapse';
-import {getLocationZoneKeys} from 'weather/alerts/coverage';
 import {createRecordTemplate, type NotificationRecord, type RecordTemplate} from 'weather/alerts/notification/records';
 import {compareAlerts} from 'weather/alerts/ordering';
 import {hasAlertEnded, isExpirationNotice} from 'weather/alerts/validity';
+import {getLocationZoneKeys} from 'weather/alerts/warnedArea';
 
 interface IndexEntry {
   alert: Alert;

@@ -3,8 +3,8 @@ import {ZodError} from 'zod';
 
 import {createAlertFeature, createRing, getIds, TULSA_COORDINATES} from 'tests/support/alerts';
 import {alertSchema} from 'types/alert';
-import {isInsideWarnedPolygon} from 'weather/alerts/coverage';
 import {parseAlertCollection, parseAlertFeature} from 'weather/alerts/parsing/alertResponse';
+import {isInsideWarnedPolygon} from 'weather/alerts/warnedArea';
 
 const OPTIONAL_PROPERTIES = Object.keys(createAlertFeature().properties).filter(
   name => !['id', 'event'].includes(name),

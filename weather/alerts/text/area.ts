@@ -1,5 +1,5 @@
 import type {Alert} from 'types/alert';
-import {getAlertZoneKeys} from 'weather/alerts/coverage';
+import {getAlertZoneKeys} from 'weather/alerts/warnedArea';
 
 /** The characters that fit on one line of a list row. */
 const ROW_LENGTH = 36;

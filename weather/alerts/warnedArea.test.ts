@@ -6,7 +6,7 @@ import {
   TULSA_COORDINATES,
   TULSA_ZONES,
 } from 'tests/support/alerts';
-import {isAddressedTo, isInsideWarnedPolygon} from 'weather/alerts/coverage';
+import {isAddressedTo, isInsideWarnedPolygon} from 'weather/alerts/warnedArea';
 
 describe('isAddressedTo', () => {
   test.each([
