@@ -5,6 +5,7 @@ import {getWallClock, type WallClock} from 'utils/wallClock';
 
 /** The location's time zone and the phone's 12- or 24-hour setting. */
 export interface TimeFormat {
+  /** An IANA name. Hermes throws on a UTC offset such as `-05:00`. */
   timeZone: string;
   is24Hour: boolean;
 }

@@ -1,4 +1,7 @@
+import {getTimezoneOffset} from 'date-fns-tz/getTimezoneOffset';
+
 import type {Alert} from 'types/alert';
+import {toEpochMs} from 'utils/time';
 import {formatClockTime, formatTimeWithDay} from 'utils/timeFormat';
 
 const NON_ZERO_OFFSET_PATTERN = /[+-](?!00:00)\d\d:\d\d$/;
@@ -52,7 +55,10 @@ function getNamedOffset(timestamp: string, alert: Alert): NamedOffset {
  */
 export function formatIssuerTime(timestamp: string, alert: Alert, now: number, is24Hour: boolean): string {
   const {name, offset} = getNamedOffset(timestamp, alert);
-  const format = {timeZone: offset, is24Hour};
-  const clockTime = formatClockTime(timestamp, format);
-  return formatTimeWithDay(timestamp, now, format).replace(clockTime, `${clockTime} ${name}`);
+  // Hermes rejects an offset as a time zone, so both instants are shifted by the offset and formatted in UTC.
+  const offsetMs = getTimezoneOffset(offset);
+  const shiftedTime = toEpochMs(timestamp) + offsetMs;
+  const format = {timeZone: 'UTC', is24Hour};
+  const clockTime = formatClockTime(shiftedTime, format);
+  return formatTimeWithDay(shiftedTime, now + offsetMs, format).replace(clockTime, `${clockTime} ${name}`);
 }
