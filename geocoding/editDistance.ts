@@ -1,3 +1,6 @@
+/** Each threshold that the length of a text reaches permits one more typo. */
+const TYPO_LENGTH_THRESHOLDS = [5, 8];
+
 /**
  * Returns the number of insertions, deletions, substitutions and adjacent transpositions that turn `source` into
  * `target`, or Infinity when it exceeds `maxDistance`. The cost is exponential in `maxDistance`, so keep that small.
@@ -23,9 +26,6 @@ export function getEditDistance(source: string, target: string, maxDistance: num
   );
   return 1 + restDistance;
 }
-
-/** A text of each of these lengths tolerates one more typo. */
-const TYPO_LENGTH_THRESHOLDS = [5, 8];
 
 export function getMaxTypoCount(text: string): number {
   return TYPO_LENGTH_THRESHOLDS.filter(threshold => text.length >= threshold).length;

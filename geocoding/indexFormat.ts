@@ -1,4 +1,5 @@
 import type {Coordinates} from 'types/location';
+import {capitalizeFirstLetter} from 'utils/text';
 
 /** Two sorted tables of ASCII text. docs/search.md describes their fields. */
 export interface PlaceIndex {
@@ -49,10 +50,6 @@ function decodeCoordinates(text: string): Coordinates {
   };
 }
 
-function getDefaultName(searchKey: string): string {
-  return searchKey.charAt(0).toUpperCase() + searchKey.slice(1);
-}
-
 /** One non-ASCII character would make Hermes store the whole table in two bytes a character. */
 function encodeText(text: string): string {
   return encodeURIComponent(text).replaceAll('%20', ' ');
@@ -64,7 +61,8 @@ export function encodeNameEntry(entry: NameEntry): string {
     entry.stateCode,
     entry.isKeyword ? 'k' : 'n',
     entry.population.toString(RADIX),
-    entry.name === getDefaultName(entry.searchKey) ? '' : encodeText(entry.name),
+    // A name that follows from its search key is not stored.
+    entry.name === capitalizeFirstLetter(entry.searchKey) ? '' : encodeText(entry.name),
     encodeText(entry.vicinity),
     encodeCoordinates(entry.coordinates),
   ].join(FIELD_SEPARATOR);
@@ -87,7 +85,7 @@ export function decodeNameEntry(row: string): NameEntry {
   const [name = '', vicinity = '', coordinates = ''] = row.split(FIELD_SEPARATOR).slice(-3);
   return {
     ...header,
-    name: name === '' ? getDefaultName(header.searchKey) : decodeURIComponent(name),
+    name: name === '' ? capitalizeFirstLetter(header.searchKey) : decodeURIComponent(name),
     vicinity: decodeURIComponent(vicinity),
     coordinates: decodeCoordinates(coordinates),
   };

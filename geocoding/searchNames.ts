@@ -26,7 +26,7 @@ export function searchNames(index: PlaceIndex, words: string[]): Place[] {
   // A place can match through several of its entries. It keeps the position of the best one.
   const places = new Map<string, Place>();
   for (const {row, rank} of matches.sort(compareMatches)) {
-    // The limit spares exact matches, because further typing would not bring an omitted one back.
+    // Exact matches are exempt from the limit, because a longer query could not find an omitted one.
     if (places.size >= MAX_RESULT_COUNT && rank > RANKS.exact) {
       break;
     }

@@ -10,6 +10,7 @@ import {fetchObservation} from 'network/nws/observation';
 import {fetchPoint} from 'network/nws/points';
 import {fetchStations} from 'network/nws/stations';
 import {fetchAirQuality} from 'network/openMeteo/airQuality';
+import {DENVER_COORDINATES, DENVER_GRID, DENVER_STATION} from 'tests/support/models';
 import {
   createAirQualityBody,
   createDiscussionBody,
@@ -18,9 +19,6 @@ import {
   createObservationBody,
   createPointBody,
   createStationFeature,
-  DENVER_COORDINATES,
-  DENVER_GRID,
-  DENVER_STATION,
 } from 'tests/support/responseBodies';
 import {createConstantClient, createStubClient} from 'tests/support/stubClient';
 import {savedLocationSchema} from 'types/location';
@@ -102,7 +100,7 @@ function replaceValue(body, path, replacement) {
 }
 
 describe.each(ENDPOINTS)('$name', ({fetchModel, url, body, modelSchema}) => {
-  test('it sends one request, to the expected URL', async () => {
+  test("one request is sent, to the endpoint's URL", async () => {
     const {client, requests} = createStubClient(() => ({body}));
     await fetchModel(client);
     expect(requests.map(request => request.url)).toEqual([url]);

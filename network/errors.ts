@@ -21,13 +21,8 @@ export class NoForecastError extends Error {
   }
 }
 
-/** Returns the HTTP status of a failed request, or null when `error` has no response. */
-export function getErrorStatus(error: unknown): number | null {
-  return isAxiosError(error) ? (error.response?.status ?? null) : null;
-}
-
 export function isNotFoundError(error: unknown): boolean {
-  return getErrorStatus(error) === 404;
+  return isAxiosError(error) && error.response?.status === 404;
 }
 
 /** Returns a description that is safe to log. It omits `error.message`, which can contain a URL with a position. */

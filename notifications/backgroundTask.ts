@@ -9,7 +9,7 @@ import {CURRENT_LOCATION_ID} from 'types/location';
 
 /** The work of the periodic background task. The system can end the process as soon as the promise resolves. */
 export async function runBackgroundTask(runtime: Runtime): Promise<void> {
-  // The process can outlive the last visit. Background work uses the stored zone codes and never the position.
+  // A process that was in the foreground still holds the position. Background work uses only the stored zone codes.
   if (!runtime.services.lifecycle.isForeground()) {
     updateLocation(runtime.storage.locations, CURRENT_LOCATION_ID, UNKNOWN_POSITION);
   }

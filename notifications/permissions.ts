@@ -3,7 +3,7 @@ import {tryOperation} from 'notifications/tryOperation';
 import type {Runtime} from 'runtime';
 import type {NotificationPermissions} from 'services/notificationScheduler';
 
-/** Unknown permissions block nothing: in doubt, the app notifies. */
+/** Null `permissions` block nothing, so that a failed read suppresses no warning. */
 export function isChannelBlocked(permissions: NotificationPermissions | null, channelId: string): boolean {
   return (
     permissions !== null && (permissions.status !== 'granted' || permissions.disabledChannelIds.includes(channelId))

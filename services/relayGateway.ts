@@ -16,7 +16,7 @@ interface RelayGatewayOptions {
   pushSource: PushSource;
 }
 
-/** Each request accepts one status, so that another server at `relayUrl` does not pass for a working relay. */
+/** Each request accepts one status, so that another server at `relayUrl` does not count as a working relay. */
 export function createRelayGateway({httpClient, relayUrl, pushSource}: RelayGatewayOptions): PushGateway {
   return {
     register: pushSource.getToken,

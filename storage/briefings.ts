@@ -1,8 +1,7 @@
 import {parseRecords, type PersistentStore, type StoredFormat} from 'storage/persistentStore';
 import {type Briefing, type BriefingDraft, briefingSchema, MAX_BRIEFINGS} from 'types/briefing';
 import {createId} from 'utils/id';
-
-const WEEKDAY_COUNT = 7;
+import {DAYS_PER_WEEK} from 'utils/time';
 
 export type BriefingStore = PersistentStore<Briefing[]>;
 
@@ -19,7 +18,7 @@ export const BRIEFINGS_FORMAT: StoredFormat<Briefing[]> = {
  */
 export function saveBriefing(store: BriefingStore, id: string, draft: BriefingDraft): boolean {
   const briefingsById = new Map(store.getState().map(briefing => [briefing.id, briefing]));
-  briefingsById.set(id, {...draft, id, notificationIds: Array.from({length: WEEKDAY_COUNT}, createId)});
+  briefingsById.set(id, {...draft, id, notificationIds: Array.from({length: DAYS_PER_WEEK}, createId)});
   if (briefingsById.size > MAX_BRIEFINGS) {
     return false;
   }

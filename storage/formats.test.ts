@@ -82,7 +82,7 @@ function openSamples(overrides = {}) {
   return openAppStorage(keyValueStore);
 }
 
-test.each(Object.keys(VERSION_1_SAMPLES))('version 1 of %s opens whole', async key => {
+test.each(Object.keys(VERSION_1_SAMPLES))('version 1 of %s is read without loss', async key => {
   const storage = await openSamples();
 
   expect(storage[key].getState()).toMatchObject(VERSION_1_SAMPLES[key]);

@@ -52,7 +52,7 @@ export function createSavedLocation(place: NamedPlace, now: number): SavedLocati
     isCurrent: false,
     isPositionUncertain: false,
     createdAt: new Date(now).toISOString(),
-    coordinates: roundCoordinates(place.coordinates, 4),
+    coordinates: roundCoordinates(place.coordinates),
   };
 }
 

@@ -49,7 +49,7 @@ test.each(UNREADABLE_TEXTS)('text with %s is not overwritten while nothing chang
   expect([...keyValueStore.entries]).toEqual([['names', text]]);
 });
 
-test.each(UNREADABLE_TEXTS)('text with %s is copied aside before a change replaces it', async (_, text) => {
+test.each(UNREADABLE_TEXTS)('text with %s is backed up before a change replaces it', async (_, text) => {
   const {store, keyValueStore} = await openStore(text);
 
   await addName(store, 'b');
@@ -86,7 +86,7 @@ test('a change whose write failed is written by the next flush', async () => {
   expect(keyValueStore.entries.get('names')).toBe('{"version":1,"data":["a"]}');
 });
 
-test('any sequence of concurrent updates is read back whole', async () => {
+test('any sequence of concurrent updates is read back without loss', async () => {
   const property = fc.asyncProperty(fc.array(fc.string({unit: 'binary'})), async names => {
     const {store, keyValueStore} = await openStore();
     await Promise.all(names.map(name => addName(store, name)));

@@ -41,6 +41,16 @@ export function parseRecords<Item>(data: unknown, schema: z.ZodType<Item>): Pars
   return {value, isComplete: value.length === results.length};
 }
 
+/** Retries once. `text` is null when the entry does not exist or both reads fail. */
+async function readText(keyValueStore: KeyValueStore, key: string): Promise<{text: string | null; hasFailed: boolean}> {
+  try {
+    const text = await keyValueStore.getItem(key).catch(() => keyValueStore.getItem(key));
+    return {text, hasFailed: false};
+  } catch {
+    return {text: null, hasFailed: true};
+  }
+}
+
 function parseText<Value>(text: string | null, format: StoredFormat<Value>): ParseResult<Value> {
   if (text === null) {
     return {value: format.defaultValue, isComplete: true};
@@ -67,9 +77,7 @@ export async function openPersistentStore<Value>(
   format: StoredFormat<Value>,
   onWriteFailure: () => void,
 ): Promise<PersistentStore<Value>> {
-  const readText = (): Promise<string | null> => keyValueStore.getItem(format.key);
-  const [read] = await Promise.allSettled([readText().catch(readText)]);
-  const originalText = read.status === 'fulfilled' ? read.value : null;
+  const {text: originalText, hasFailed: hasReadFailed} = await readText(keyValueStore, format.key);
   const {value, isComplete} = parseText(originalText, format);
   const {setState, ...store} = createStore(() => value);
   const writeMutex = new Mutex();
@@ -80,7 +88,7 @@ export async function openPersistentStore<Value>(
     if (text === savedText) {
       return;
     }
-    if (read.status === 'rejected') {
+    if (hasReadFailed) {
       throw new Error(`Storage entry "${format.key}" could not be read.`);
     }
     if (!isComplete && originalText !== null) {
@@ -103,5 +111,5 @@ export async function openPersistentStore<Value>(
   }
 
   const parseStatus = isComplete ? 'complete' : 'partial';
-  return {...store, readStatus: read.status === 'rejected' ? 'failed' : parseStatus, update, flush};
+  return {...store, readStatus: hasReadFailed ? 'failed' : parseStatus, update, flush};
 }

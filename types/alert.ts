@@ -8,7 +8,6 @@ export type AlertCategory = z.infer<typeof alertCategorySchema>;
 
 /** In descending order of rank. */
 export const alertSeveritySchema = z.enum(['Extreme', 'Severe', 'Moderate', 'Minor', 'Unknown']);
-export type AlertSeverity = z.infer<typeof alertSeveritySchema>;
 
 /** In ascending order of rank. */
 export const damageThreatSchema = z.enum(['considerable', 'destructive', 'catastrophic']);

@@ -2,7 +2,10 @@ import {distance} from '@turf/distance';
 
 import type {Coordinates} from 'types/location';
 
-export function roundCoordinates({lat, lon}: Coordinates, decimalCount: number): Coordinates {
+/** About 11 m, and the highest precision that the NWS API accepts without a redirect. */
+const DEFAULT_DECIMAL_COUNT = 4;
+
+export function roundCoordinates({lat, lon}: Coordinates, decimalCount = DEFAULT_DECIMAL_COUNT): Coordinates {
   return {lat: Number(lat.toFixed(decimalCount)), lon: Number(lon.toFixed(decimalCount))};
 }
 

@@ -3,6 +3,10 @@ export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Joins the parts that are present. */
 export function joinParts(parts: readonly (string | null | undefined | false)[], separator = ' · '): string {
   return parts.filter(Boolean).join(separator);
@@ -24,13 +28,17 @@ const SPOKEN_UNITS: Record<string, [singular: string, plural: string]> = {
   in: ['inch', 'inches'],
   h: ['hour', 'hours'],
 };
+/** Captures a number and one of the units above. */
 const QUANTITY_PATTERN = new RegExp(`(\\d+(?:\\.\\d+)?) ?(${Object.keys(SPOKEN_UNITS).join('|')})(?![A-Za-z])`, 'g');
+
+function spellOutQuantity(amount: string, unit: string): string {
+  const [singular, plural] = SPOKEN_UNITS[unit] ?? [unit, unit];
+  return `${amount} ${amount === '1' ? singular : plural}`;
+}
 
 /** Rewrites the app's own display text for a screen reader: `16 mph · 59%` gives `16 miles per hour, 59 percent`. */
 export function spellOutUnits(text: string): string {
   return text
-    .replace(QUANTITY_PATTERN, (_match, amount: string, unit: string) => {
-      return `${amount} ${SPOKEN_UNITS[unit]?.[amount === '1' ? 0 : 1] ?? unit}`;
-    })
+    .replace(QUANTITY_PATTERN, (_match, amount: string, unit: string) => spellOutQuantity(amount, unit))
     .replaceAll(' · ', ', ');
 }

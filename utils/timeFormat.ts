@@ -1,7 +1,8 @@
 import {format as formatDate} from 'date-fns/format';
 
 import {DAY_MS, getLocalDate, HOUR_MS, type Instant, MINUTE_MS, toEpochMs} from 'utils/time';
-import {getWallClock, type WallClock} from 'utils/wallClock';
+import type {TimeOfDay} from 'utils/timeOfDay';
+import {getWallClock} from 'utils/wallClock';
 
 /** The location's time zone and the phone's 12- or 24-hour setting. */
 export interface TimeFormat {
@@ -14,11 +15,13 @@ export interface TimeFormat {
 const WEEKDAY_RANGE_MS = 5 * DAY_MS;
 
 /** `2:15 PM` or `14:15`. */
-export function formatTimeOfDay({hour, minute}: Pick<WallClock, 'hour' | 'minute'>, is24Hour: boolean): string {
+export function formatTimeOfDay({hour, minute}: TimeOfDay, is24Hour: boolean): string {
   const minuteText = String(minute).padStart(2, '0');
-  return is24Hour
-    ? `${String(hour).padStart(2, '0')}:${minuteText}`
-    : `${((hour + 11) % 12) + 1}:${minuteText} ${hour < 12 ? 'AM' : 'PM'}`;
+  if (is24Hour) {
+    return `${String(hour).padStart(2, '0')}:${minuteText}`;
+  }
+  const clockHour = hour % 12 === 0 ? 12 : hour % 12;
+  return `${clockHour}:${minuteText} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 export function formatClockTime(instant: Instant, {timeZone, is24Hour}: TimeFormat): string {

@@ -11,7 +11,9 @@ test.each([
 });
 
 test("a reading in the phone's own DST gap is not shifted", () => {
-  const script = `require('./utils/wallClock').getWallClock(Date.parse('2026-03-08T02:30-07:00'), 'America/Phoenix').hour + ''`;
+  const script = `
+    const {getWallClock} = require('./utils/wallClock');
+    String(getWallClock(Date.parse('2026-03-08T02:30-07:00'), 'America/Phoenix').hour);`;
 
   const output = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--print', script], {
     env: {...process.env, TZ: 'America/Chicago'},

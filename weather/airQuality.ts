@@ -17,7 +17,7 @@ export interface AirQualityReading extends Omit<AirQuality, 'hourly'> {
 
 /** A reading's `time` is the start of its hour, so it can be an hour old when it arrives. */
 const MAX_READING_AGE_MS = 2 * HOUR_MS;
-const CHART_DURATION_MS = 48 * HOUR_MS;
+export const AIR_QUALITY_FORECAST_MS = 48 * HOUR_MS;
 
 const AQI_SCALE: Scale<CategoryText> = [
   {min: 0, max: 50, label: 'Good', guidance: 'The air poses little or no risk. No need to change your plans.'},
@@ -100,5 +100,5 @@ export function getAirQualityReading({hourly, ...reading}: AirQuality, now: numb
 /** Returns the forecast for the 48 hours that begin with the hour of `now`. */
 export function getAirQualityHours({hourly}: AirQuality, now: number): AirQuality['hourly'] {
   const startMs = getStartOfHour(now);
-  return hourly.filter(hour => isInWindow(toEpochMs(hour.time), {startMs, endMs: startMs + CHART_DURATION_MS}));
+  return hourly.filter(hour => isInWindow(toEpochMs(hour.time), {startMs, endMs: startMs + AIR_QUALITY_FORECAST_MS}));
 }

@@ -17,7 +17,7 @@ export interface CurrentConditions {
 }
 
 /** An observation with its readings also in the units that the rules and formatters take. */
-export interface ConvertedObservation extends Observation {
+interface ConvertedObservation extends Observation {
   tempF: number | null;
   dewpointF: number | null;
   windMph: number | null;

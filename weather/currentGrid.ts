@@ -10,5 +10,8 @@ export function selectCurrentGrid(
   grid: Snapshot<GridForecast> | undefined,
   forecast: Snapshot<unknown> | undefined,
 ): GridForecast | undefined {
-  return grid && forecast && forecast.fetchedAt - grid.fetchedAt > MAX_LAG_MS ? undefined : grid?.data;
+  if (grid && forecast && forecast.fetchedAt - grid.fetchedAt > MAX_LAG_MS) {
+    return undefined;
+  }
+  return grid?.data;
 }

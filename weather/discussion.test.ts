@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import {getWords} from 'tests/support/alerts';
 import {getParsedWords} from 'tests/support/discussions';
+import {getWords} from 'tests/support/words';
 import {parseDiscussion} from 'weather/discussion';
 
 const HEADER = 'FXUS64 KTSA 191720\nAFDTSA\n\nNational Weather Service Tulsa OK\n1220 PM CDT Tue May 19 2026';

@@ -30,7 +30,7 @@ const SECTION_START_PATTERN = /(?=^\.[A-Z])/m;
 const HEADING_PATTERN = /^\.([A-Z].*?)(?: *\n?\.{2,}|$)/m;
 /** The period is between slashes or in parentheses. */
 const TITLE_WITH_PERIOD_PATTERN = /^(.+?)(?: +\/| *\()([^()]+)[/)]$/;
-/** `&&` ends a section, when the author remembers it, and `$$` ends the product. */
+/** An optional `&&` ends a section, and `$$` ends the product. */
 const END_MARKER_PATTERN = /&&|\$\$/g;
 
 function parseBody(text: string): DiscussionBlock[] {

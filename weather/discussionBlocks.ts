@@ -1,4 +1,4 @@
-import {reflowText} from 'weather/alerts/text/reflow';
+import {BULLET_PREFIX, reflowText} from 'weather/alerts/text/reflow';
 
 export interface DiscussionBlock {
   /** A `timestamp` says when a section was written. A `table` keeps its line breaks and spaces. */
@@ -7,7 +7,7 @@ export interface DiscussionBlock {
 }
 
 const TABLE_ROW_PATTERNS = [
-  // A column gap. Prose has runs of spaces after punctuation, and now and then a stray double space.
+  // A column gap. Prose has runs of spaces after punctuation, and occasionally one double space elsewhere.
   /[^\s.,;!?] {3,}\S|\S\t+\S|[^\s.,;!?] {2}\S.*[^\s.,;!?] {2}\S/,
   // A rule or a cell border
   /-{4}|={4}|\|/,
@@ -21,11 +21,12 @@ const SUBHEADING_PATTERN = /^[A-Z][^.\n]{0,70}(\.\.\.|:)$/;
 const BULLET_PATTERN = /^\s*[-*] /;
 /** A numbered item, or an entry in the list of alerts: `AK...None.` or an indented line. */
 const LIST_ENTRY_PATTERN = /^(\s*\d[.)] |[A-Z][A-Za-z ]{1,20}\.\.\.| {4,}[A-Z])/;
-const BULLET_PREFIX = '• ';
+/** A paragraph is a table when this many of its lines, or half of them, are table rows. */
+const SUFFICIENT_TABLE_ROW_COUNT = 3;
 
 function isTable(lines: string[]): boolean {
   const rowCount = lines.filter(line => TABLE_ROW_PATTERNS.some(pattern => pattern.test(line))).length;
-  return rowCount >= Math.min(3, lines.length / 2);
+  return rowCount >= Math.min(SUFFICIENT_TABLE_ROW_COUNT, lines.length / 2);
 }
 
 /** Whether `line` begins a new block although no blank line separates it from `previousText`. */

@@ -4,6 +4,11 @@ interface FeelsLikeInput {
   windMph: number | null;
 }
 
+const MAX_WIND_CHILL_TEMP_F = 50;
+/** Up to this speed, wind chill is not defined. */
+const MAX_CALM_WIND_MPH = 3;
+const MIN_HEAT_INDEX_F = 80;
+
 function getWindChillF(tempF: number, windMph: number): number {
   const windFactor = windMph ** 0.16;
   return 35.74 + 0.6215 * tempF - 35.75 * windFactor + 0.4275 * tempF * windFactor;
@@ -23,6 +28,7 @@ function getRothfuszRegressionF(tempF: number, humidityPct: number): number {
   );
 }
 
+/** The NWS corrections to the regression for very dry and very humid air. */
 function getHumidityAdjustmentF(tempF: number, humidityPct: number): number {
   if (humidityPct < 13 && tempF <= 112) {
     return -((13 - humidityPct) / 4) * Math.sqrt((17 - Math.abs(tempF - 95)) / 17);
@@ -35,7 +41,7 @@ function getHumidityAdjustmentF(tempF: number, humidityPct: number): number {
 
 function getHeatIndexF(tempF: number, humidityPct: number): number {
   const simpleIndexF = 0.5 * (tempF + 61 + (tempF - 68) * 1.2 + humidityPct * 0.094);
-  if (simpleIndexF < 80) {
+  if (simpleIndexF < MIN_HEAT_INDEX_F) {
     return tempF;
   }
   return getRothfuszRegressionF(tempF, humidityPct) + getHumidityAdjustmentF(tempF, humidityPct);
@@ -46,10 +52,10 @@ function getHeatIndexF(tempF: number, humidityPct: number): number {
  * null. An `HourlyPoint` is a valid argument.
  */
 export function getFeelsLikeF({tempF, humidityPct, windMph}: FeelsLikeInput): number {
-  if (tempF <= 50 && windMph !== null && windMph > 3) {
+  if (tempF <= MAX_WIND_CHILL_TEMP_F && windMph !== null && windMph > MAX_CALM_WIND_MPH) {
     return getWindChillF(tempF, windMph);
   }
-  if (tempF >= 80 && humidityPct !== null) {
+  if (tempF >= MIN_HEAT_INDEX_F && humidityPct !== null) {
     return getHeatIndexF(tempF, humidityPct);
   }
   return tempF;

@@ -3,18 +3,26 @@ import {joinParts} from 'utils/text';
 import {getCompassPoint} from 'weather/compass';
 import type {PrecipitationKind} from 'weather/precipitation';
 import type {Amount} from 'weather/precipitationAmounts';
-import {convertDistance, convertMmToInches, convertPressure, convertTemperature, convertWindSpeed} from 'weather/units';
+import {
+  convertDistance,
+  convertMmToCm,
+  convertMmToInches,
+  convertPressure,
+  convertTemperature,
+  convertWindSpeed,
+} from 'weather/units';
 
 export const MISSING_VALUE = '—';
 
 /** Display text in two parts. `unit` is empty when `value` is not a number. */
-export interface Measurement {
+interface Measurement {
   value: string;
   unit: string;
 }
 
 const MISSING_MEASUREMENT: Measurement = {value: MISSING_VALUE, unit: ''};
 const DISTANCE_UNITS = {mph: 'mi', kmh: 'km'};
+const MIN_VALUE_WITHOUT_DECIMAL = 3;
 
 /** `16 mph` or `—`. */
 export function joinMeasurement({value, unit}: Measurement): string {
@@ -27,9 +35,9 @@ function formatNumber(value: number, maxDecimalCount = 0): string {
   return String(Math.round(value * scale) / scale);
 }
 
-/** `0.4`, `1.5` or `6`: only a small value keeps a decimal. */
+/** `0.4`, `1.5` or `6`. */
 function formatApproximateNumber(value: number): string {
-  return formatNumber(value, value < 3 ? 1 : 0);
+  return formatNumber(value, value < MIN_VALUE_WITHOUT_DECIMAL ? 1 : 0);
 }
 
 /** `84°`. */
@@ -96,7 +104,9 @@ export function formatVisibility(visibilityKm: number | null, windUnit: Units['w
 /** `0.85 in` or `22 mm`; for snow, `6 in` or `15 cm`. */
 export function formatAmount({kind, depthMm}: Amount, tempUnit: Units['tempUnit']): string {
   if (tempUnit === 'C') {
-    return kind === 'snow' ? `${formatApproximateNumber(depthMm / 10)} cm` : `${formatApproximateNumber(depthMm)} mm`;
+    return kind === 'snow'
+      ? `${formatApproximateNumber(convertMmToCm(depthMm))} cm`
+      : `${formatApproximateNumber(depthMm)} mm`;
   }
   const depthInches = convertMmToInches(depthMm);
   return `${kind === 'snow' ? formatApproximateNumber(depthInches) : depthInches.toFixed(2)} in`;

@@ -3,7 +3,7 @@ import {toEpochMs} from 'utils/time';
 import {getHourWindow, isInWindow, parseWindow, type TimeWindow} from 'weather/timeWindow';
 import {convertKmhToMph} from 'weather/units';
 
-export interface ChartHours {
+interface ChartHours {
   hours: HourlyPoint[];
   /** True when the hourly forecast ends before the window does. `hours` may then be empty. */
   isTruncated: boolean;

@@ -15,7 +15,6 @@ describe('totals', () => {
   test('an interval contributes in proportion to its overlap with the window', () => {
     expect(getPrecipitationTotals(rainGrid, createWindow(1, 12))).toEqual({
       window: createWindow(1, 12),
-      liquidMm: 16,
       rainMm: 16,
       snowMm: 0,
       iceMm: 0,

@@ -6,11 +6,9 @@ export interface Amount {
   depthMm: number;
 }
 
-export interface PrecipitationTotals {
+interface PrecipitationTotals {
   /** The part of the requested window that the grid covers. */
   window: TimeWindow;
-  /** Rain plus melted snow and ice. */
-  liquidMm: number;
   /** An estimate where rain shares a grid interval with snow or ice, because the grid has no rain layer. */
   rainMm: number;
   snowMm: number;
@@ -75,7 +73,6 @@ export function getPrecipitationTotals(
   }
   return {
     window,
-    liquidMm: sumLayer(grid.precipitationMm, window),
     rainMm: sumRainMm(grid, window),
     snowMm: sumLayer(grid.snowMm, window),
     iceMm: sumLayer(grid.iceMm, window),

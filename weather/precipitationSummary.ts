@@ -18,7 +18,10 @@ const MIN_MENTIONED_DEPTH_MM = {rain: 25, snow: 12, ice: 0};
 /** `rain`, `rain and thunderstorms` or `snow, sleet and freezing rain`. */
 function describeKinds({kinds}: PrecipitationEvent): string {
   const components = [...new Set(kinds.flatMap(kind => kind.split(' and ')))];
-  return joinParts([components.slice(0, -1).join(', '), components.at(-1) ?? 'precipitation'], ' and ');
+  if (components.length === 0) {
+    return 'precipitation';
+  }
+  return joinParts([components.slice(0, -1).join(', '), components.at(-1)], ' and ');
 }
 
 /** Returns null for a definite event. */
@@ -98,9 +101,11 @@ function findMainEvents(context: SummaryContext): PrecipitationEvent[] {
 
 /** Adds a long chance before or after `main`, so that those hours are not taken to be dry. */
 function describeSingleEvent(main: PrecipitationEvent, context: SummaryContext): string {
-  const secondary = [{endMs: main.window.startMs}, {startMs: main.window.endMs}]
-    .flatMap(searchWindow => findUpcomingEvents(context, CHANCE_PCT, searchWindow))
-    .find(event => getDurationMs(event.window) >= MIN_SECONDARY_DURATION_MS);
+  const earlierEvents = findUpcomingEvents(context, CHANCE_PCT, {endMs: main.window.startMs});
+  const laterEvents = findUpcomingEvents(context, CHANCE_PCT, {startMs: main.window.endMs});
+  const secondary = [...earlierEvents, ...laterEvents].find(
+    event => getDurationMs(event.window) >= MIN_SECONDARY_DURATION_MS,
+  );
   if (!secondary) {
     return describeEvent(main, context);
   }

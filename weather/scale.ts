@@ -1,3 +1,5 @@
+import {clampValue} from 'utils/math';
+
 /** An inclusive range of integers. */
 interface Segment {
   min: number;
@@ -21,5 +23,5 @@ export function locateOnScale<Details>(value: number, scale: Scale<Details>): De
   const index = scale.indexOf(segment);
   // The half step keeps a segment's minimum off the boundary with the previous segment.
   const fraction = (roundedValue - segment.min + 0.5) / (segment.max - segment.min + 1);
-  return {...segment, index, position: (index + Math.min(1, Math.max(0, fraction))) / scale.length};
+  return {...segment, index, position: (index + clampValue(fraction, 0, 1)) / scale.length};
 }

@@ -1,5 +1,6 @@
 import type {GridForecast, HourlyPoint} from 'types/forecast';
 import type {Units} from 'types/settings';
+import {capitalizeFirstLetter} from 'utils/text';
 import {HOUR_MS, toEpochMs} from 'utils/time';
 import type {TimeFormat} from 'utils/timeFormat';
 import {describeExtremes} from 'weather/extremesSummary';
@@ -49,7 +50,7 @@ function describeDryWeather(context: SummaryContext): string | null {
 }
 
 function formatSentence(phrase: string): string {
-  return `${phrase.charAt(0).toUpperCase()}${phrase.slice(1)}.`;
+  return `${capitalizeFirstLetter(phrase)}.`;
 }
 
 /**

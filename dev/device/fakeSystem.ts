@@ -2,7 +2,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import type {SystemActions} from 'services/deviceServices';
 
-export interface SystemCall {
+interface SystemCall {
   name: keyof SystemActions;
   argument?: string;
 }

@@ -5,6 +5,7 @@ import {HorizontalStack, Touchable} from 'components/core';
 import {Typography} from 'components/text';
 import type {TimePickerProps} from 'services/timePicker';
 import {BUTTON_RADIUS, useTheme} from 'theme';
+import {clampValue} from 'utils/math';
 
 const ROW_HEIGHT = 36;
 const VISIBLE_ROW_COUNT = 5;
@@ -36,7 +37,7 @@ function Wheel({name, labels, selectedIndex, onSelect}: WheelProps): ReactNode {
   }, [selectedIndex]);
 
   function selectNearestRow(offset: number): void {
-    const index = Math.min(labels.length - 1, Math.max(0, Math.round(offset / ROW_HEIGHT)));
+    const index = clampValue(Math.round(offset / ROW_HEIGHT), 0, labels.length - 1);
     scrollView.current?.scrollTo({y: index * ROW_HEIGHT, animated: false});
     if (index !== selectedIndex) {
       onSelect(index);

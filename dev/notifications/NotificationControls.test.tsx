@@ -11,14 +11,22 @@ async function renderControls(hasRelay = true) {
   return device;
 }
 
-test('each emitted warning is pushed, and a replay is not', async () => {
+test('each emitted warning is pushed', async () => {
+  const device = await renderControls();
+
+  await pressControl('Emit a new tornado warning');
+  await pressControl('Emit a new tornado warning');
+
+  expect(getDeliveredTitles(device)).toEqual(['Tornado Warning', 'Tornado Warning']);
+});
+
+test('a replayed warning is not pushed again', async () => {
   const device = await renderControls();
 
   await pressControl('Emit a new tornado warning');
   await pressControl('Replay the alerts in force');
-  await pressControl('Emit a new tornado warning');
 
-  expect(getDeliveredTitles(device)).toEqual(['Tornado Warning', 'Tornado Warning']);
+  expect(getDeliveredTitles(device)).toEqual(['Tornado Warning']);
 });
 
 test('a warning that the background task delivers is listed and can be tapped', async () => {

@@ -5,7 +5,7 @@ import {ButtonRow, ControlRow, RowGroup} from 'components/content/ListRow';
 import {Section} from 'components/content/Section';
 import type {FakeDevice} from 'dev/device/fakeDevice';
 import {issueAlerts, pollRelay} from 'dev/notifications/issueAlerts';
-import {tornadoWarning} from 'dev/providers/alerts/templates/countyTemplates';
+import {tornadoWarning} from 'dev/providers/alerts/templates';
 import {runBackgroundTask} from 'notifications/backgroundTask';
 import {loadRuntime} from 'runtime';
 import {formatClockTime} from 'utils/timeFormat';

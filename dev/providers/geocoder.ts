@@ -17,7 +17,8 @@ function normalizeAddress(text: string): string {
 }
 
 function findCities(locality: string): City[] {
-  const cityNames = CITY_PATTERN.exec(locality) ?? DEFAULT_CITY_NAMES;
+  const matchedName = CITY_PATTERN.exec(locality)?.[0];
+  const cityNames = matchedName ? [matchedName] : DEFAULT_CITY_NAMES;
   return CITIES.filter(({name}) => cityNames.includes(name.toUpperCase()));
 }
 

@@ -1,5 +1,5 @@
 import type {AlertTemplate} from 'dev/providers/alerts/alertTemplate';
-import {COUNTIES, type County} from 'dev/providers/geography/counties';
+import {COUNTIES, type County, hasListedCity} from 'dev/providers/geography/counties';
 import type {Office} from 'dev/providers/geography/offices';
 import type {WeatherModel} from 'dev/providers/model/hourlyModel';
 import {getProfile, type WeatherProfileName} from 'dev/providers/model/profiles';
@@ -40,7 +40,7 @@ const FIRST_OVERRIDE_SERIAL_NUMBER = 100;
 export function createSimulation(
   profileName: WeatherProfileName,
   startTime: number,
-  knownCounties = new Set(COUNTIES.filter(({code, referenceCity}) => code === referenceCity.countyCode)),
+  knownCounties = new Set(COUNTIES.filter(hasListedCity)),
 ): Simulation {
   return {
     profileName,

@@ -2,7 +2,7 @@ import {Fragment, memo, type ReactNode} from 'react';
 import {Path, Text} from 'react-native-svg';
 
 import {CITIES} from 'dev/providers/geography/cities';
-import {COUNTIES} from 'dev/providers/geography/counties';
+import {COUNTIES, hasListedCity} from 'dev/providers/geography/counties';
 import {loadOutlines} from 'dev/radar/outlines';
 import {formatPath, getScreenPoint} from 'dev/radar/screenProjection';
 import {FONT_FAMILIES} from 'theme';
@@ -16,7 +16,7 @@ const MIN_COUNTY_LABEL_ZOOM = 7.8;
 /** Clears the location marker. */
 const LABEL_OFFSET = 29;
 
-const COUNTIES_WITHOUT_CITY = COUNTIES.filter(({code, referenceCity}) => code !== referenceCity.countyCode);
+const COUNTIES_WITHOUT_CITY = COUNTIES.filter(county => !hasListedCity(county));
 
 interface ViewportProps {
   viewport: Viewport;

@@ -1,8 +1,8 @@
-import type {Feature, FeatureCollection, MultiPolygon, Polygon, Position} from 'geojson';
-import {feature} from 'topojson-client';
+import type {Position} from 'geojson';
 import countyAtlas from 'us-atlas/counties-10m.json';
 import worldAtlas from 'world-atlas/countries-50m.json';
 
+import {type NamedFeature, readFeatures} from 'dev/providers/geography/atlas';
 import {COUNTIES} from 'dev/providers/geography/counties';
 import {toCoordinates} from 'dev/providers/geography/geometry';
 import {type Extent, getEnclosingExtent, type Point, projectShape} from 'weather/radar/mercator';
@@ -14,7 +14,6 @@ export interface Outline {
 }
 
 type Outlines = Record<'neighbors' | 'states' | 'counties', Outline[]>;
-type NamedFeature = Feature<Polygon | MultiPolygon, {name: string}>;
 
 /** The countries that the map can show beside a radar region. */
 const NEIGHBOR_NAMES = [
@@ -26,11 +25,6 @@ const NEIGHBOR_NAMES = [
 export function createOutline(ring: Position[]): Outline {
   const points = projectShape(ring.map(toCoordinates));
   return {points, extent: getEnclosingExtent(points)};
-}
-
-function readFeatures(atlas: object, objectName: string): NamedFeature[] {
-  const collection = feature(atlas as Parameters<typeof feature>[0], objectName) as unknown as FeatureCollection;
-  return collection.features as NamedFeature[];
 }
 
 function getOutlines({geometry}: Pick<NamedFeature, 'geometry'>): Outline[] {

@@ -21,6 +21,7 @@ function drawStorm({extent, width, height, data}: Raster, {extent: stormExtent, 
   if (!part) {
     return;
   }
+  // Jest resolves each access to a global slowly, and the loop runs once per pixel.
   const {round, min, max} = Math;
   const pixelWidthM = (extent.maxX - extent.minX) / width;
   const pixelHeightM = (extent.maxY - extent.minY) / height;

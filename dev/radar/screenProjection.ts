@@ -1,6 +1,8 @@
+import {getModulo} from 'dev/providers/math';
 import type {Outline} from 'dev/radar/outlines';
 import type {Coordinates} from 'types/location';
 import type {MapCamera, Viewport} from 'types/map';
+import {clampValue} from 'utils/math';
 import {
   clampZoom,
   createExtent,
@@ -50,7 +52,7 @@ export function moveCamera({center, zoom}: MapCamera, {left, top}: ScreenPoint):
   const {x, y} = projectCoordinates(center);
   const {lat, lon} = unprojectPoint({x: x + left * getMetersPerPoint(zoom), y: y - top * getMetersPerPoint(zoom)});
   return {
-    center: {lat: Math.min(Math.max(lat, -MAX_CENTER_LATITUDE), MAX_CENTER_LATITUDE), lon: ((lon + 540) % 360) - 180},
+    center: {lat: clampValue(lat, -MAX_CENTER_LATITUDE, MAX_CENTER_LATITUDE), lon: getModulo(lon + 180, 360) - 180},
     zoom,
   };
 }

@@ -34,8 +34,9 @@ const SHAPES = new Map<WeatherEvent['phenomenon'], StormShape>([
 const SPEED_KMH = 50;
 /** Kilometers east per kilometer north, which tilts a storm as a cold front does. */
 const TILT = 0.36;
-/** A storm returns to the west after this long, so that a long session always has echoes. */
+/** A storm returns to the west after this long, so that the radar has echoes at any later time. */
 const CYCLE_HOURS = 8;
+const INITIAL_DISTANCES_KM = {inProgress: 12, laterToday: 58, laterDay: 110};
 
 /** Of the events on later days, only showers are already visible, in the distance. */
 function getShape({dayIndex, phenomenon}: WeatherEvent): StormShape | undefined {
@@ -45,9 +46,9 @@ function getShape({dayIndex, phenomenon}: WeatherEvent): StormShape | undefined 
 /** Returns how far west of the city the storm of `event` is when the profile starts. */
 function getInitialDistanceKm({dayIndex, hours: [startHour]}: WeatherEvent): number {
   if (dayIndex !== undefined) {
-    return 110;
+    return INITIAL_DISTANCES_KM.laterDay;
   }
-  return startHour > 0 ? 58 : 12;
+  return startHour > 0 ? INITIAL_DISTANCES_KM.laterToday : INITIAL_DISTANCES_KM.inProgress;
 }
 
 function createStorm({city}: Office, shape: StormShape, offsetKm: number, elapsedHours: number): Storm {

@@ -4,7 +4,7 @@ import {usePanGesture, usePinchGesture, useSimultaneousGestures} from 'react-nat
 import {moveCamera, type ScreenPoint, zoomCamera} from 'dev/radar/screenProjection';
 import type {MapCamera} from 'types/map';
 
-const IDLE_DELAY_MS = 150;
+export const MAP_IDLE_DELAY_MS = 150;
 const WHEEL_PIXELS_PER_ZOOM = 250;
 
 interface MapGestures {
@@ -29,13 +29,13 @@ export function useMapGestures(
     setState(previousState => ({...previousState, camera: update(previousState.camera)}));
   }
 
-  function zoomAt(left: number, top: number, zoomChange: number): void {
+  function zoomAroundPoint(left: number, top: number, zoomChange: number): void {
     updateCamera(camera => zoomCamera(camera, zoomChange, {left: left - center.left, top: top - center.top}));
   }
 
-  function onWheel({currentTarget, clientX, clientY, deltaY}: WheelEvent): void {
+  function handleWheel({currentTarget, clientX, clientY, deltaY}: WheelEvent): void {
     const {left, top} = currentTarget.getBoundingClientRect();
-    zoomAt(clientX - left, clientY - top, -deltaY / WHEEL_PIXELS_PER_ZOOM);
+    zoomAroundPoint(clientX - left, clientY - top, -deltaY / WHEEL_PIXELS_PER_ZOOM);
   }
 
   const pan = usePanGesture({
@@ -46,14 +46,14 @@ export function useMapGestures(
   const pinch = usePinchGesture({
     testID: 'map-pinch',
     disableReanimated: true,
-    onUpdate: ({focalX, focalY, scaleChange}) => zoomAt(focalX, focalY, Math.log2(scaleChange)),
+    onUpdate: ({focalX, focalY, scaleChange}) => zoomAroundPoint(focalX, focalY, Math.log2(scaleChange)),
   });
 
   const notifyIdle = useEffectEvent(onIdle);
   useEffect(() => {
-    const timer = setTimeout(() => notifyIdle(state.camera), IDLE_DELAY_MS);
+    const timer = setTimeout(() => notifyIdle(state.camera), MAP_IDLE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [state.camera]);
 
-  return {camera: state.camera, gesture: useSimultaneousGestures(pan, pinch), wheelProps: {onWheel}};
+  return {camera: state.camera, gesture: useSimultaneousGestures(pan, pinch), wheelProps: {onWheel: handleWheel}};
 }

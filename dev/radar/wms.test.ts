@@ -1,13 +1,14 @@
 import {fetchRadarImage, fetchRadarTimes} from 'network/radar/wms';
-import {createProviderClient, TULSA} from 'tests/support/providerClient';
+import {TULSA_COORDINATES} from 'tests/support/alerts';
+import {createProviderClient} from 'tests/support/providerClient';
 import {findNearbyEchoes, getSearchArea} from 'weather/radar/echoes';
 
-const AREA = getSearchArea(TULSA);
+const AREA = getSearchArea(TULSA_COORDINATES);
 
 async function fetchEchoes(profileName, selectTime = times => times.at(-1)) {
   const {client} = createProviderClient(profileName);
   const time = selectTime(await fetchRadarTimes(client, AREA.region));
-  return findNearbyEchoes(await fetchRadarImage(client, AREA, time), AREA.extent, TULSA);
+  return findNearbyEchoes(await fetchRadarImage(client, AREA, time), AREA.extent, TULSA_COORDINATES);
 }
 
 const isHeavy = ({dbz}) => dbz >= 40;

@@ -15,7 +15,9 @@ function getFrameTimes(now: number): number[] {
   const newestTime = floorToStep(now - PUBLICATION_DELAY_MS, FRAME_INTERVAL_MS);
   return Array.from({length: FRAME_COUNT}, (_, index) => {
     const time = newestTime - (FRAME_COUNT - 1 - index) * FRAME_INTERVAL_MS;
-    return time + (((time / FRAME_INTERVAL_MS) * 7) % 19) * SECOND_MS;
+    // Pseudorandom, and the same for one frame in every response.
+    const jitterSeconds = ((time / FRAME_INTERVAL_MS) * 7) % 19;
+    return time + jitterSeconds * SECOND_MS;
   });
 }
 

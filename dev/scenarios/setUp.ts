@@ -28,11 +28,11 @@ const SAMPLE_PLACES = {
   pagoPago: {name: 'Pago Pago, AS', coordinates: {lat: -14.2781, lon: -170.7025}},
 } satisfies Record<string, {name: string; coordinates: Coordinates}>;
 
-export type SamplePlaceId = keyof typeof SAMPLE_PLACES;
+type SamplePlaceId = keyof typeof SAMPLE_PLACES;
 export const SAMPLE_PLACE_IDS = Object.keys(SAMPLE_PLACES) as SamplePlaceId[];
 
 /** A Tuesday afternoon. The phone's time zone is America/Chicago. */
-export const DEFAULT_TIME = '2026-05-19T13:41:00-05:00';
+const DEFAULT_TIME = '2026-05-19T13:41:00-05:00';
 
 /** Runs `action` as an earlier launch of the app would. Only what it stores remains. */
 export async function runEarlierLaunch(device: FakeDevice, action: (runtime: Runtime) => unknown): Promise<void> {

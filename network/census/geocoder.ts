@@ -11,7 +11,6 @@ import {parseElements} from 'utils/parseElements';
 import {joinParts} from 'utils/text';
 
 const GEOCODER_URL = 'https://geocoding.geo.census.gov/geocoder/locations/onelineaddress';
-const COORDINATE_DECIMAL_COUNT = 4;
 
 const responseSchema = z.object({result: z.object({addressMatches: z.array(z.unknown())})});
 
@@ -41,7 +40,7 @@ function createPlace(match: z.infer<typeof addressMatchSchema>, queryWords: stri
     subtitle: joinParts([city, `${getStateName(state)} ${zip}`], ', '),
     matchedLength: getMatchedLength(street, queryWords),
     name: joinParts([street, city, state], ', '),
-    coordinates: roundCoordinates({lat: match.coordinates.y, lon: match.coordinates.x}, COORDINATE_DECIMAL_COUNT),
+    coordinates: roundCoordinates({lat: match.coordinates.y, lon: match.coordinates.x}),
   };
 }
 

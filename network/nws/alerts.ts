@@ -1,10 +1,9 @@
 import type {AxiosInstance} from 'axios';
 
-import {getErrorStatus} from 'network/errors';
-import {requestNws} from 'network/nws/request';
+import {isNotFoundError} from 'network/errors';
+import {formatPoint, requestNws} from 'network/nws/request';
 import type {Alert} from 'types/alert';
 import type {Coordinates, ZoneCodes} from 'types/location';
-import {roundCoordinates} from 'utils/coordinates';
 import {parseAlertCollection, parseAlertFeature} from 'weather/alerts/parsing/alertResponse';
 import {POLYGON_WARNING_EVENTS} from 'weather/radar/warnings';
 
@@ -23,8 +22,7 @@ export function fetchPointAlerts(
   coordinates: Coordinates,
   signal?: AbortSignal,
 ): Promise<Alert[]> {
-  const {lat, lon} = roundCoordinates(coordinates, 4);
-  return fetchActiveAlerts(client, {point: `${lat},${lon}`}, signal);
+  return fetchActiveAlerts(client, {point: formatPoint(coordinates)}, signal);
 }
 
 /** Sends one request for all of `zones`. The response can include alerts for other zones in the same counties. */
@@ -41,7 +39,7 @@ export async function fetchZoneAlerts(
   return fetchActiveAlerts(client, {zone: uniqueCodes.sort().join(',')}, signal);
 }
 
-/** Requests them nationwide: the service cannot filter by bounds, and the request reveals no location. */
+/** The request is nationwide, because the service cannot filter by bounds. It reveals no location. */
 export function fetchPolygonWarnings(client: AxiosInstance, signal?: AbortSignal): Promise<Alert[]> {
   return fetchActiveAlerts(client, {event: POLYGON_WARNING_EVENTS.join(',')}, signal);
 }
@@ -57,7 +55,7 @@ export async function fetchAlertById(
   try {
     return parseAlertFeature(await requestNws(client, `/alerts/${pathSegment}`, {signal}));
   } catch (error) {
-    if (getErrorStatus(error) === 404) {
+    if (isNotFoundError(error)) {
       return null;
     }
     throw error;

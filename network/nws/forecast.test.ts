@@ -1,8 +1,8 @@
 import {ZodError} from 'zod';
 
 import {fetchForecast} from 'network/nws/forecast';
-import {createPeriod} from 'tests/support/models';
-import {createForecastBody, createQuantity, DENVER_GRID} from 'tests/support/responseBodies';
+import {createPeriod, DENVER_GRID} from 'tests/support/models';
+import {createForecastBody, createQuantity} from 'tests/support/responseBodies';
 import {createConstantClient, createStubClient} from 'tests/support/stubClient';
 
 function fetchPeriods(...periodOverrides) {

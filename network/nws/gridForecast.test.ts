@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import {fetchGridForecast} from 'network/nws/gridForecast';
-import {createGridBody, createGridLayer, DENVER_GRID} from 'tests/support/responseBodies';
+import {DENVER_GRID} from 'tests/support/models';
+import {createGridBody, createGridLayer} from 'tests/support/responseBodies';
 import {createConstantClient} from 'tests/support/stubClient';
 import {HOUR_MS} from 'utils/time';
 

@@ -1,5 +1,6 @@
 import {fetchHourlyForecast} from 'network/nws/hourlyForecast';
-import {createForecastBody, createQuantity, DENVER_GRID} from 'tests/support/responseBodies';
+import {DENVER_GRID} from 'tests/support/models';
+import {createForecastBody, createQuantity} from 'tests/support/responseBodies';
 import {createConstantClient} from 'tests/support/stubClient';
 
 async function fetchHour(overrides) {

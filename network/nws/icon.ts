@@ -16,7 +16,7 @@ function parseSegment(segment: string): {code: ConditionCode; rank: number} | nu
 function parseIconUrl(url: string): ConditionCode | null {
   const segments = CONDITIONS_PATTERN.exec(url)?.[1]?.split('/') ?? [];
   const conditions = segments.map(parseSegment).filter(condition => condition !== null);
-  return conditions.sort((a, b) => b.rank - a.rank)[0]?.code ?? null;
+  return conditions.sort((first, second) => second.rank - first.rank)[0]?.code ?? null;
 }
 
 /**

@@ -1,5 +1,6 @@
 import {fetchObservation, fetchUsableObservation} from 'network/nws/observation';
-import {createObservationBody, createQuantity, DENVER_STATION} from 'tests/support/responseBodies';
+import {DENVER_STATION} from 'tests/support/models';
+import {createObservationBody, createQuantity} from 'tests/support/responseBodies';
 import {createConstantClient, createStubClient, settleWithFakeTimers} from 'tests/support/stubClient';
 
 describe('fetchObservation', () => {

@@ -2,7 +2,8 @@ import {ZodError} from 'zod';
 
 import {NotCoveredError} from 'network/errors';
 import {fetchPoint} from 'network/nws/points';
-import {createPointBody, DENVER_COORDINATES} from 'tests/support/responseBodies';
+import {DENVER_COORDINATES} from 'tests/support/models';
+import {createPointBody} from 'tests/support/responseBodies';
 import {createConstantClient, createStubClient} from 'tests/support/stubClient';
 
 function fetchPointWith(overrides) {

@@ -2,12 +2,8 @@ import type {AxiosInstance} from 'axios';
 import {z} from 'zod';
 
 import {isNotFoundError, NotCoveredError} from 'network/errors';
-import {requestNws} from 'network/nws/request';
+import {formatPoint, requestNws} from 'network/nws/request';
 import type {Coordinates, ForecastPoint, GridCell, ServiceArea} from 'types/location';
-import {roundCoordinates} from 'utils/coordinates';
-
-/** The service redirects a request with more decimals. */
-const COORDINATE_DECIMAL_COUNT = 4;
 
 function isValidTimeZone(timeZone: string): boolean {
   try {
@@ -65,9 +61,9 @@ export async function fetchPoint(
   coordinates: Coordinates,
   signal?: AbortSignal,
 ): Promise<ForecastPoint> {
-  const {lat, lon} = roundCoordinates(coordinates, COORDINATE_DECIMAL_COUNT);
+  const path = `/points/${formatPoint(coordinates)}`;
   try {
-    const {properties} = responseSchema.parse(await requestNws(client, `/points/${lat},${lon}`, {signal}));
+    const {properties} = responseSchema.parse(await requestNws(client, path, {signal}));
     return {area: getServiceArea(properties), grid: getGridCell(properties)};
   } catch (error) {
     throw isNotFoundError(error) ? new NotCoveredError() : error;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {convertCToF, convertKmhToMph, convertTemperature} from 'weather/units';
+import {convertCToF, convertFToC, convertKmhToMph} from 'weather/units';
 
 type Converter = (value: number) => number;
 
@@ -14,7 +14,7 @@ const keepValue: Converter = value => value;
 const CONVERTERS = {
   celsius: new Map<string, Converter>([
     ['degC', keepValue],
-    ['degF', value => convertTemperature(value, 'C')],
+    ['degF', convertFToC],
   ]),
   fahrenheit: new Map<string, Converter>([
     ['degF', keepValue],
@@ -40,7 +40,7 @@ export type ModelUnit = keyof typeof CONVERTERS;
 /** The MADIS flags of a reading that failed an automatic check (X, Q) or was rejected manually (B). */
 const REJECTED_QUALITY_FLAGS = ['X', 'Q', 'B'];
 
-/** `wmoUnit:degC` gives `degC`. The namespace is optional and has changed before. */
+/** `wmoUnit:degC` gives `degC`. The namespace varies and can be absent. */
 function removeNamespace(code: string): string {
   return code.slice(code.indexOf(':') + 1);
 }

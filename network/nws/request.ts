@@ -1,6 +1,7 @@
 import type {AxiosInstance} from 'axios';
 
-import type {GridCell} from 'types/location';
+import type {Coordinates, GridCell} from 'types/location';
+import {roundCoordinates} from 'utils/coordinates';
 
 const NWS_BASE_URL = 'https://api.weather.gov';
 
@@ -18,6 +19,12 @@ export async function requestNws(
 ): Promise<unknown> {
   const response = await client.get<unknown>(`${NWS_BASE_URL}${path}`, {params, signal});
   return response.data;
+}
+
+/** `39.7392,-104.9`: at most 4 decimals and no trailing zeros. */
+export function formatPoint(coordinates: Coordinates): string {
+  const {lat, lon} = roundCoordinates(coordinates);
+  return `${lat},${lon}`;
 }
 
 export function getGridpointPath({gridId, gridX, gridY}: GridCell): string {

@@ -1,5 +1,6 @@
 import {fetchStations} from 'network/nws/stations';
-import {createStationFeature, DENVER_GRID} from 'tests/support/responseBodies';
+import {DENVER_GRID} from 'tests/support/models';
+import {createStationFeature} from 'tests/support/responseBodies';
 import {createConstantClient} from 'tests/support/stubClient';
 
 const ORIGIN = {lat: 40, lon: -105};

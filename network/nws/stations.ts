@@ -36,6 +36,6 @@ export async function fetchStations(
   return parseElements(features, featureSchema, 'station')
     .map(feature => convertFeature(feature, coordinates))
     .filter(station => station.distanceKm <= MAX_STATION_DISTANCE_KM)
-    .sort((a, b) => a.distanceKm - b.distanceKm)
+    .sort((first, second) => first.distanceKm - second.distanceKm)
     .slice(0, MAX_STATION_COUNT);
 }

@@ -1,7 +1,8 @@
 import {ZodError} from 'zod';
 
 import {fetchAirQuality} from 'network/openMeteo/airQuality';
-import {AIR_QUALITY_EPOCH_SECONDS, createAirQualityBody, DENVER_COORDINATES} from 'tests/support/responseBodies';
+import {DENVER_COORDINATES} from 'tests/support/models';
+import {AIR_QUALITY_EPOCH_SECONDS, createAirQualityBody} from 'tests/support/responseBodies';
 import {createConstantClient} from 'tests/support/stubClient';
 
 function fetchAirQualityWith(overrides) {

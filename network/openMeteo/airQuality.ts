@@ -4,17 +4,16 @@ import {z} from 'zod';
 import {type AirQuality, type Pollutant, pollutantSchema} from 'types/airQuality';
 import type {Coordinates} from 'types/location';
 import {roundCoordinates} from 'utils/coordinates';
-import {HOUR_MS, SECOND_MS} from 'utils/time';
+import {SECOND_MS} from 'utils/time';
+import {AIR_QUALITY_FORECAST_MS} from 'weather/airQuality';
 
 const AIR_QUALITY_URL = 'https://air-quality-api.open-meteo.com/v1/air-quality';
 /** The provider logs coordinates. One decimal is still finer than its model grid. */
 const COORDINATE_DECIMAL_COUNT = 1;
-const FORECAST_DURATION_MS = 48 * HOUR_MS;
 
+const SUB_INDEX_VARIABLES = pollutantSchema.options.map(pollutant => `us_aqi_${pollutant}`);
 const FIXED_PARAMS = {
-  current: ['us_aqi', 'pm2_5', 'uv_index', ...pollutantSchema.options.map(pollutant => `us_aqi_${pollutant}`)].join(
-    ',',
-  ),
+  current: ['us_aqi', 'pm2_5', 'uv_index', ...SUB_INDEX_VARIABLES].join(','),
   hourly: 'us_aqi,uv_index',
   // The series starts at 00:00 UTC, so three days always contain the next 48 h.
   forecast_days: 3,
@@ -51,13 +50,13 @@ type AirQualityResponse = z.infer<typeof responseSchema>;
 function getMainPollutant({current}: AirQualityResponse): Pollutant | null {
   const getSubIndex = (pollutant: Pollutant): number => current[`us_aqi_${pollutant}`] ?? 0;
   const pollutants = pollutantSchema.options.filter(pollutant => getSubIndex(pollutant) > 0);
-  return pollutants.sort((a, b) => getSubIndex(b) - getSubIndex(a))[0] ?? null;
+  return pollutants.sort((first, second) => getSubIndex(second) - getSubIndex(first))[0] ?? null;
 }
 
 function getForecastHours({current, hourly}: AirQualityResponse): AirQuality['hourly'] {
   return hourly.time.flatMap((time, index) => {
     const usAqi = hourly.us_aqi[index] ?? null;
-    if (usAqi === null || time < current.time || time >= current.time + FORECAST_DURATION_MS) {
+    if (usAqi === null || time < current.time || time >= current.time + AIR_QUALITY_FORECAST_MS) {
       return [];
     }
     return [{time: new Date(time).toISOString(), usAqi, uvIndex: hourly.uv_index[index] ?? null}];

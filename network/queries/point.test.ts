@@ -32,7 +32,7 @@ test('a reassigned grid cell replaces the stored one', async () => {
   expect(getDenver(runtime).grid).toEqual(expectedGrid);
 });
 
-test('a second gridpoint 404 means that the spot has no forecast', async () => {
+test('a second gridpoint 404 means that the point has no forecast', async () => {
   const runtime = await createHeadlessRuntime();
   runtime.services.providers.setFault('forecast', '404');
 

@@ -40,6 +40,7 @@ function discardPreviousWeather(runtime: Runtime, {id, coordinates}: SavedLocati
   const pointAlerts = runtime.queryClient
     .getQueryCache()
     .find({queryKey: getSourceQueryKey(id, 'pointAlerts', coordinates)});
+  // With no data update, the query holds only the stored snapshot, which belongs to the previous area.
   discardWeather(runtime, id, query => query !== pointAlerts || query.state.dataUpdateCount === 0);
 }
 
@@ -57,15 +58,16 @@ async function updatePoint(runtime: Runtime, locationId: string, maxAgeMs: numbe
   if (location?.coordinates !== coordinates) {
     return;
   }
-  // For unchanged coordinates, a 404 or a null grid is a fault of the service. It must not end monitoring or forecasts.
-  const confirmedPoint = location.pointCheckedAt === null ? null : location;
-  if (!confirmedPoint && hasLeftArea(location, point)) {
+  const isFirstLookup = location.pointCheckedAt === null;
+  if (isFirstLookup && hasLeftArea(location, point)) {
     discardPreviousWeather(runtime, location);
   }
+  // For unchanged coordinates, a 404 or a null grid is a fault of the service. It must not end monitoring or forecasts.
+  const fallback = isFirstLookup ? {area: null, grid: null} : location;
   updateLocation(locations, locationId, {
-    area: point?.area ?? confirmedPoint?.area ?? null,
+    area: point?.area ?? fallback.area,
     previousZones: null,
-    grid: point?.grid ?? confirmedPoint?.grid ?? null,
+    grid: point?.grid ?? fallback.grid,
     pointCheckedAt: new Date(runtime.services.clock.getTime()).toISOString(),
   });
 }

@@ -7,9 +7,14 @@ import {CURRENT_LOCATION_ID} from 'types/location';
 import {isFresh, MINUTE_MS} from 'utils/time';
 
 const POLL_INTERVAL_MS = MINUTE_MS;
+/** A weather source whose refresh failed is requested again on every fifth poll. */
 const POLLS_PER_RETRY = 5;
 
-/** Polls the weather of a location, and follows the device while the current location is on screen or monitored. */
+function isCurrentLocationMonitored({storage}: Runtime): boolean {
+  return findLocation(storage.locations, CURRENT_LOCATION_ID)?.monitorAlerts ?? false;
+}
+
+/** Polls the weather of a location, and the position while the current location is on screen or monitored. */
 export function startPolling(runtime: Runtime, locationId: string): Unsubscribe {
   const {clock} = runtime.services;
   let lastPollTime = clock.getTime();
@@ -21,10 +26,7 @@ export function startPolling(runtime: Runtime, locationId: string): Unsubscribe 
     lastPollTime = clock.getTime();
     pollCount += 1;
     void pollWeather(runtime, locationId, {retriesFailures: pollCount % POLLS_PER_RETRY === 0});
-    if (
-      locationId === CURRENT_LOCATION_ID ||
-      findLocation(runtime.storage.locations, CURRENT_LOCATION_ID)?.monitorAlerts
-    ) {
+    if (locationId === CURRENT_LOCATION_ID || isCurrentLocationMonitored(runtime)) {
       void updatePosition(runtime, 'poll');
     }
   });

@@ -39,15 +39,17 @@ function getRefreshOptions({storage}: Runtime, hasMoved: boolean, trigger: Posit
 
 function applyPosition(runtime: Runtime, position: Position, trigger: PositionTrigger): void {
   const {locations} = runtime.storage;
-  const coordinates = roundCoordinates(position.coordinates, 4);
+  const coordinates = roundCoordinates(position.coordinates);
   const previousCoordinates = findLocation(locations, CURRENT_LOCATION_ID)?.coordinates;
   const distanceKm = previousCoordinates ? getDistanceKm(previousCoordinates, coordinates) : 0;
   const hasMoved = distanceKm >= MIN_MOVE_KM;
   if (distanceKm > MAX_SAME_AREA_KM) {
     discardCurrentArea(runtime, {keepsMonitoring: true});
   }
+  // New coordinates invalidate the grid cell and the point lookup.
+  const coordinateChanges = hasMoved || !previousCoordinates ? {...UNKNOWN_POSITION, coordinates} : {};
   updateLocation(locations, CURRENT_LOCATION_ID, {
-    ...((hasMoved || !previousCoordinates) && {...UNKNOWN_POSITION, coordinates}),
+    ...coordinateChanges,
     isPositionUncertain: position.errorKm > MAX_POSITION_ERROR_KM,
   });
   void refreshWeather(runtime, CURRENT_LOCATION_ID, getRefreshOptions(runtime, hasMoved, trigger));
@@ -81,7 +83,7 @@ async function applyPermission(
     return;
   }
   if (permission !== 'unavailable') {
-    // A one-time grant lapses to `undetermined`. That is no refusal, so the last area stays monitored.
+    // A one-time grant lapses to `undetermined`. That is not a denial, so the last area stays monitored.
     discardCurrentArea(runtime, {keepsMonitoring: permission === 'undetermined'});
   }
   runtime.position.setState({status: permission});

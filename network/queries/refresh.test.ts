@@ -86,7 +86,7 @@ test('a poll requests alerts but no weather source that lacks data', async () =>
   expect(listRequestedEndpoints(runtime.services)).toEqual(ALERT_ENDPOINTS);
 });
 
-test('a spot without a forecast is not a failed refresh', async () => {
+test('a point without a forecast is not a failed refresh', async () => {
   const runtime = await createHeadlessRuntime({placeIds: ['pagoPago']});
 
   expect(await completeRefresh(runtime, 'pagoPago')).toEqual({hasFailed: false});

@@ -20,7 +20,7 @@ const WEATHER_SOURCES: readonly SourceName[] = [
 ];
 
 export interface RefreshOptions {
-  /** Defaults to every source that the app shows. */
+  /** Defaults to every source that the app shows. With an empty list, only the point lookup runs. */
   sources?: readonly SourceName[];
   /** Also requests the sources that are still fresh. */
   isForced?: boolean;
@@ -30,7 +30,7 @@ function getWeatherSources({storage}: Runtime): readonly SourceName[] {
   return storage.settings.getState().tempUnit === 'C' ? [...WEATHER_SOURCES, 'metricForecast'] : WEATHER_SOURCES;
 }
 
-/** Resolves to true when `request` fails. A cancellation and a spot without a forecast are not failures. */
+/** Resolves to true when `request` fails. A cancellation and a point without a forecast are not failures. */
 async function detectFailure(name: string, request: Promise<unknown>): Promise<boolean> {
   try {
     await request;
@@ -72,7 +72,9 @@ export async function refreshWeather(
         : pointFailure.then(() => refreshSource(name)),
     ),
   );
-  const hasFailed = ((await pointFailure) && location.pointCheckedAt === null) || sourceFailures.includes(true);
+  // After a repeated lookup fails, the stored point is still valid.
+  const hasFirstLookupFailed = (await pointFailure) && location.pointCheckedAt === null;
+  const hasFailed = hasFirstLookupFailed || sourceFailures.includes(true);
 
   // Outside coverage the alert request answers 400.
   const latestLocation = findLocation(runtime.storage.locations, locationId);
@@ -80,8 +82,9 @@ export async function refreshWeather(
 }
 
 /**
- * Keeps an open screen current. A weather source without data is left to its Retry button, so its card stays still.
- * One whose refresh failed is requested only with `retriesFailures`, so an outage leaves the rate limit to the alerts.
+ * Refreshes the alerts and the weather sources that have data. A source without data is skipped, so that its card does
+ * not alternate between loading and failed. A source whose last refresh failed is requested only with
+ * `retriesFailures`, so that an outage does not use up the rate limit that the alerts need.
  */
 export async function pollWeather(runtime: Runtime, locationId: string, {retriesFailures = false} = {}): Promise<void> {
   const location = findLocation(runtime.storage.locations, locationId);

@@ -1,4 +1,4 @@
-import {DENVER} from 'tests/support/providerClient';
+import {DENVER_COORDINATES} from 'tests/support/models';
 import {createPng} from 'tests/support/radar';
 import {loadLoop, runRoundTrips, startLoader} from 'tests/support/radarLoader';
 import {listRequestParameters} from 'tests/support/requestLog';
@@ -73,7 +73,7 @@ test('after a zoom the old frames stay until the first new one arrives', async (
 test('frames that are out of view are discarded at once', async () => {
   const {getFrames, moveMap} = await loadLoop();
 
-  moveMap({center: DENVER});
+  moveMap({center: DENVER_COORDINATES});
 
   expect(getFrames()).toEqual([]);
 });

@@ -18,8 +18,9 @@ const REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
 const RETRY_INTERVAL_MS = MINUTE_MS;
 /** The server publishes an image about this often. */
 const TIME_LIST_MAX_AGE_MS = 2 * MINUTE_MS;
-/** The request for warnings is the screen's fourth. */
+/** With the request for warnings, the Radar screen has at most four requests in flight. */
 const MAX_CONCURRENT_REQUESTS = 3;
+const MAX_FIRST_FRAME_ATTEMPTS = 2;
 
 /** `ready` begins with the first image of the viewport's area, while the older ones are still loading. */
 type RadarStatus = 'stopped' | 'loading' | 'ready' | 'failed' | 'outsideCoverage';
@@ -78,7 +79,7 @@ export function createRadarLoader({httpClient, clock, imageFiles}: RadarServices
 
   /** Loads the newest of `times`, else the second newest. Returns the times that remain, or null when both fail. */
   async function loadFirstFrame(area: ImageArea, times: number[], signal: AbortSignal): Promise<number[] | null> {
-    for (const [index, time] of times.slice(0, 2).entries()) {
+    for (const [index, time] of times.slice(0, MAX_FIRST_FRAME_ATTEMPTS).entries()) {
       if (await attemptRequest(() => loadFrame(area, time, signal), signal)) {
         return times.slice(index + 1);
       }

@@ -15,7 +15,7 @@ import {ALERT_CHANNEL_IDS} from 'weather/alerts/notification/content';
 async function deliverAlerts(runtime: Runtime, zones: ZoneCodes[], isForced: boolean): Promise<void> {
   const {monitoring, settings} = runtime.storage;
   const permissions = await refreshPermissions(runtime);
-  // The relay pushes the alerts in force once, just after the first subscription. They need the permission.
+  // The first subscription waits for the permission, because the relay pushes the alerts in force only once.
   if (permissions && permissions.status !== 'granted' && settings.getState().pushToken === null) {
     return;
   }
@@ -26,8 +26,11 @@ async function deliverAlerts(runtime: Runtime, zones: ZoneCodes[], isForced: boo
     updateMonitoringState(monitoring, {mode: 'local'});
   }
   // Local mode ends only after one more check, which covers the pushes that were lost since the previous one.
-  if (monitoring.getState().mode === 'local' && !(await tryOperation('checkAlerts', () => checkAlerts(runtime)))) {
-    return;
+  if (monitoring.getState().mode === 'local') {
+    const hasSucceeded = await tryOperation('checkAlerts', () => checkAlerts(runtime));
+    if (!hasSucceeded) {
+      return;
+    }
   }
   const mode = canReceivePushes ? 'relay' : 'local';
   updateMonitoringState(monitoring, {mode, checkedAt: runtime.services.clock.getTime()});

@@ -32,15 +32,23 @@ test('an alert notifies once across separate processes', async () => {
   expect(getDeliveredTitles(device)).toEqual(['Tornado Warning']);
 });
 
-test('a warning comes first, in its own channel, and is the only time-sensitive category', async () => {
+test('a warning is displayed before an advisory', async () => {
   const device = await createLocalDevice([windAdvisory, tornadoWarning]);
 
   await runBackgroundProcess(device);
 
-  expect(getDeliveries(device)).toMatchObject([
-    {title: 'Tornado Warning', channelId: 'warnings', isTimeSensitive: true},
-    {title: 'Wind Advisory', channelId: 'advisories', isTimeSensitive: false},
-  ]);
+  expect(getDeliveredTitles(device)).toEqual(['Tornado Warning', 'Wind Advisory']);
+});
+
+test.each([
+  ['a warning', 'warnings', true, tornadoWarning],
+  ['an advisory', 'advisories', false, windAdvisory],
+])('%s is displayed in channel "%s" with isTimeSensitive %s', async (_name, channelId, isTimeSensitive, template) => {
+  const device = await createLocalDevice([template]);
+
+  await runBackgroundProcess(device);
+
+  expect(getDeliveries(device)).toMatchObject([{channelId, isTimeSensitive}]);
 });
 
 test('an escalation of a notified warning notifies again', async () => {

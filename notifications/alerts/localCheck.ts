@@ -47,7 +47,8 @@ export async function checkAlerts(runtime: Runtime): Promise<void> {
     await tryOperation('display', () => displayAlert(runtime, notification, displayedIds));
   }
 
-  // The plan's records also follow silent updates, but they count every planned notification as displayed.
+  // A plan's records also cover the updates that do not notify. They count each planned notification as displayed, so
+  // they are stored only from a plan that has none left.
   const {notifications, records, hasRecordChanges} = createPlan(runtime, alertIndex);
   if (notifications.length > 0) {
     throw new Error(`${notifications.length} planned notifications were not displayed.`);

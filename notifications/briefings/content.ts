@@ -82,11 +82,9 @@ export function createBriefingContent(input: BriefingInput, deliveryTime: number
     candidate => candidate.localDate === localDate,
   );
   const forecastPeriod = period === 'today' && day?.dayPeriod ? day.dayPeriod : day?.nightPeriod;
-  return day && forecastPeriod
-    ? {
-        title,
-        body: joinParts([formatBody(forecastPeriod, day, input), formatForecastAge(input, deliveryTime)]),
-        forecastPeriod,
-      }
-    : {title, body: MISSING_FORECAST_TEXT, forecastPeriod: null};
+  if (!day || !forecastPeriod) {
+    return {title, body: MISSING_FORECAST_TEXT, forecastPeriod: null};
+  }
+  const body = joinParts([formatBody(forecastPeriod, day, input), formatForecastAge(input, deliveryTime)]);
+  return {title, body, forecastPeriod};
 }

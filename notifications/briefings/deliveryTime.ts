@@ -1,6 +1,6 @@
 import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
 
-import {addLocalDays, getLocalDate} from 'utils/time';
+import {addLocalDays, DAYS_PER_WEEK, getLocalDate} from 'utils/time';
 
 interface ZonedTimeOfDay {
   /** `HH:mm`. */
@@ -25,6 +25,6 @@ export function getNextDailyTime(zonedTime: ZonedTimeOfDay, after: number): numb
 /** As `getNextDailyTime`, but on `weekday`, where 0 is Sunday. */
 export function getNextWeeklyTime(zonedTime: ZonedTimeOfDay, weekday: number, after: number): number {
   const nextDate = getNextDate(zonedTime, after);
-  const dayCount = (weekday - new Date(nextDate).getUTCDay() + 7) % 7;
+  const dayCount = (weekday - new Date(nextDate).getUTCDay() + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return getInstant(addLocalDays(nextDate, dayCount), zonedTime);
 }

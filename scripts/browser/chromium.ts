@@ -1,6 +1,5 @@
-import {execFileSync} from 'node:child_process';
-
 import {type Browser, chromium} from '@playwright/test';
+import {execFileSync} from 'node:child_process';
 
 /** Launches the browser at `CHROMIUM_PATH`, by default the `chromium` on `PATH`. */
 export function launchChromium(): Promise<Browser> {

@@ -2,10 +2,9 @@ import {execFileSync} from 'node:child_process';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
-
 import sirv from 'sirv';
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close: () => void;
 }

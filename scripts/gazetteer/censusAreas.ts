@@ -12,6 +12,9 @@ export interface CensusArea {
 export type NamedCensusArea = CensusArea & NamedPoint;
 export type Subdivision = NamedCensusArea & {countyCode: string};
 
+/** The functional status of a place without a government. */
+const STATISTICAL_ENTITY_STATUS = 'S';
+
 /** Every Gazetteer file ends in land and water area in m², the same in square miles, latitude and longitude. */
 export function parseArea(row: SourceRow): CensusArea {
   const areaM2 = Number(row.at(-6)) + Number(row.at(-5));
@@ -21,7 +24,7 @@ export function parseArea(row: SourceRow): CensusArea {
 /** `name` is the legal name, such as `Denver city`. */
 export function parsePlace(row: SourceRow): NamedCensusArea & {isIncorporated: boolean} {
   const [stateCode = '', , , name = '', , functionalStatus] = row;
-  return {...parseArea(row), name, stateCode, isIncorporated: functionalStatus !== 'S'};
+  return {...parseArea(row), name, stateCode, isIncorporated: functionalStatus !== STATISTICAL_ENTITY_STATUS};
 }
 
 /** `name` is the legal name, such as `Natick town`. */

@@ -11,6 +11,7 @@ export interface PostalCode extends NamedPoint {
 }
 
 const COLUMNS = {zipCode: 1, city: 2, stateCode: 4, countyName: 5, countyCode: 6, latitude: 9};
+const PUERTO_RICO_ZIP_CODE_PATTERN = /^00[679]/;
 
 /** No source file names the cities of these ZIP codes. */
 const ISLAND_CITIES: Record<string, [name: string, stateCode: string]> = {
@@ -64,7 +65,7 @@ export function getTerritoryPostalCodes(sources: SourceTables): PostalCode[] {
   return sources.censusZipCodeAreas.flatMap(row => {
     const [zipCode = ''] = row;
     const {coordinates} = parseArea(row);
-    const barrio = /^00[679]/.test(zipCode) ? findNearest(barrios, coordinates) : undefined;
+    const barrio = PUERTO_RICO_ZIP_CODE_PATTERN.test(zipCode) ? findNearest(barrios, coordinates) : undefined;
     const [name, stateCode] = barrio
       ? [findMunicipalitySeat(sources.geoNamesCities, barrio.countyCode), barrio.stateCode]
       : (ISLAND_CITIES[zipCode] ?? []);

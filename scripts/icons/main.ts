@@ -31,7 +31,7 @@ const ICONS = [
   {name: 'splash', pixelSize: 640, extent: 100, content: ROUND_MARK},
 ];
 
-async function main(): Promise<void> {
+async function writeIcons(): Promise<void> {
   const browser = await launchChromium();
   for (const {name, pixelSize, extent, content} of ICONS) {
     const page = await browser.newPage({viewport: {width: pixelSize, height: pixelSize}});
@@ -42,4 +42,4 @@ async function main(): Promise<void> {
   await browser.close();
 }
 
-void main();
+void writeIcons();

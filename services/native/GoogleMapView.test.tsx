@@ -133,17 +133,21 @@ test.each([
   expect(screen.getByTestId('overlay') === overlay).toBe(isSameOverlay);
 });
 
-test('a polygon is tappable and has its outer ring and holes', async () => {
-  const onPress = jest.fn();
-  await render(
-    createMap({polygons: [{id: 'a', rings: [createRing(-96, 36), createRing(-95, 35)], zIndex: 4, onPress}]}),
-  );
+test('the first ring of a polygon is its outline and the others are holes', async () => {
+  await render(createMap({polygons: [{id: 'a', rings: [createRing(-96, 36), createRing(-95, 35)]}]}));
 
-  const {coordinates, holes, ...props} = screen.getByTestId('polygon').props;
+  const {coordinates, holes} = screen.getByTestId('polygon').props;
 
   expect(coordinates[0]).toEqual({latitude: 36, longitude: -96});
   expect(holes[0][0]).toEqual({latitude: 35, longitude: -95});
-  expect(props).toMatchObject({tappable: true, zIndex: 4, onPress});
+});
+
+test('a polygon is tappable at its zIndex', async () => {
+  const onPress = jest.fn();
+
+  await render(createMap({polygons: [{id: 'a', rings: [createRing(-96, 36)], zIndex: 4, onPress}]}));
+
+  expect(screen.getByTestId('polygon').props).toMatchObject({tappable: true, zIndex: 4, onPress});
 });
 
 test('polygons are mounted in the order of their ids', async () => {

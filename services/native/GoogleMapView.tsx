@@ -81,8 +81,13 @@ export function GoogleMapView({
 
   // Android ignores a camera command that precedes onMapReady.
   useEffect(() => {
-    if (isReady) {
-      mapRef.current?.[isMotionReduced ? 'setCamera' : 'animateCamera'](toGoogleCamera(camera));
+    if (!isReady) {
+      return;
+    }
+    if (isMotionReduced) {
+      mapRef.current?.setCamera(toGoogleCamera(camera));
+    } else {
+      mapRef.current?.animateCamera(toGoogleCamera(camera));
     }
   }, [camera, isReady, isMotionReduced]);
 

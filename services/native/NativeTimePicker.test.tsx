@@ -19,26 +19,37 @@ function renderPicker(platform) {
   return render(<NativeTimePicker {...PROPS} />);
 }
 
-test('the iOS wheels exchange the time in UTC and stay open after a change', async () => {
-  await renderPicker('ios');
-  const [options] = DateTimePicker.mock.lastCall;
+/** Renders the picker and returns the options that the library receives. */
+async function getPickerOptions(platform) {
+  await renderPicker(platform);
+  const openPicker = platform === 'ios' ? DateTimePicker : DateTimePickerAndroid.open;
+  return openPicker.mock.lastCall[0];
+}
 
-  options.onValueChange({}, new Date('2000-01-01T18:05Z'));
-
-  expect(options).toMatchObject({...EXPECTED_OPTIONS, display: 'spinner'});
-  expect(PROPS.onChange).toHaveBeenCalledWith({hour: 18, minute: 5});
-  expect(PROPS.onClose).not.toHaveBeenCalled();
+test.each([
+  ['ios', {display: 'spinner'}],
+  ['android', {is24Hour: true}],
+])('on %s the picker receives the time in UTC and %j', async (platform, expectedOptions) => {
+  expect(await getPickerOptions(platform)).toMatchObject({...EXPECTED_OPTIONS, ...expectedOptions});
 });
 
-test('the Android dialog exchanges the time in UTC and closes after a change', async () => {
-  await renderPicker('android');
-  const [options] = DateTimePickerAndroid.open.mock.lastCall;
+test.each(['ios', 'android'])('on %s a changed time is read in UTC', async platform => {
+  const options = await getPickerOptions(platform);
 
   options.onValueChange({}, new Date('2000-01-01T18:05Z'));
 
-  expect(options).toMatchObject({...EXPECTED_OPTIONS, is24Hour: true});
   expect(PROPS.onChange).toHaveBeenCalledWith({hour: 18, minute: 5});
-  expect(PROPS.onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['the iOS wheels stay open', 'ios', 0],
+  ['the Android dialog closes', 'android', 1],
+])('%s after a change', async (_rule, platform, expectedCloseCount) => {
+  const options = await getPickerOptions(platform);
+
+  options.onValueChange({}, new Date('2000-01-01T18:05Z'));
+
+  expect(PROPS.onClose).toHaveBeenCalledTimes(expectedCloseCount);
 });
 
 test('a render does not open the Android dialog again', async () => {

@@ -1,38 +1,8 @@
-import {
-  AndroidImportance,
-  getExactAlarmPermissionsAsync,
-  getNotificationChannelsAsync,
-  getPermissionsAsync,
-  PermissionStatus,
-  setNotificationChannelAsync,
-} from 'expo-notifications';
-import {Platform} from 'react-native';
+import {getExactAlarmPermissionsAsync, getPermissionsAsync, PermissionStatus} from 'expo-notifications';
 
+import {getDisabledChannelIds} from 'services/native/notificationChannels';
 import {toPermissionStatus} from 'services/native/permissionStatus';
-import {NOTIFICATION_CHANNELS} from 'services/notificationChannels';
 import type {NotificationPermissions} from 'services/notificationScheduler';
-
-const IMPORTANCES = {high: AndroidImportance.HIGH, default: AndroidImportance.DEFAULT, low: AndroidImportance.LOW};
-
-/** Android keeps the user's changes to a channel that already exists. */
-export async function createChannels(): Promise<void> {
-  if (Platform.OS === 'android') {
-    await Promise.all(
-      NOTIFICATION_CHANNELS.map(({id, name, importance}) =>
-        setNotificationChannelAsync(id, {
-          name,
-          importance: IMPORTANCES[importance],
-          enableVibrate: importance !== 'low',
-        }),
-      ),
-    );
-  }
-}
-
-async function getDisabledChannelIds(): Promise<string[]> {
-  const channels = Platform.OS === 'android' ? await getNotificationChannelsAsync() : [];
-  return channels.filter(({importance}) => importance === AndroidImportance.NONE).map(({id}) => id);
-}
 
 export async function getNotificationPermissions(): Promise<NotificationPermissions> {
   const [permission, exactAlarms, disabledChannelIds] = await Promise.all([

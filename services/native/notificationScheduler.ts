@@ -14,7 +14,8 @@ import {
 
 import type {Unsubscribe} from 'services/deviceServices';
 import {setBackgroundTaskEnabled} from 'services/native/backgroundTask';
-import {createChannels, getNotificationPermissions} from 'services/native/notificationPermissions';
+import {createChannels} from 'services/native/notificationChannels';
+import {getNotificationPermissions} from 'services/native/notificationPermissions';
 import type {LocalNotification, NotificationScheduler} from 'services/notificationScheduler';
 import {logger} from 'utils/logger';
 

@@ -10,7 +10,7 @@ import type {PositionProvider} from 'services/deviceServices';
 import {toPermissionStatus} from 'services/native/permissionStatus';
 import {MINUTE_MS} from 'utils/time';
 
-/** A fix of at most this age and error, in meters, spares the wait for a new one. */
+/** A fix of at most this age and error, in meters, is used instead of a new one. */
 const RECENT_FIX = {maxAge: MINUTE_MS, requiredAccuracy: 250};
 
 export const nativePosition: PositionProvider = {
@@ -21,6 +21,7 @@ export const nativePosition: PositionProvider = {
       (await getLastKnownPositionAsync(RECENT_FIX)) ??
       // Android's settings dialog would send the app to the background, and each return reads the position again.
       (await getCurrentPositionAsync({accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false}));
-    return {coordinates: {lat: coords.latitude, lon: coords.longitude}, errorKm: (coords.accuracy ?? Infinity) / 1000};
+    const errorM = coords.accuracy ?? Infinity;
+    return {coordinates: {lat: coords.latitude, lon: coords.longitude}, errorKm: errorM / 1000};
   },
 };

@@ -3,6 +3,7 @@ import {runEarlierLaunch} from 'dev/scenarios/setUp';
 import {updateAlertDelivery} from 'notifications/alerts/delivery';
 import {addDeliveryListeners} from 'notifications/alerts/listeners';
 import {readRecording} from 'tests/recordings/readRecording';
+import {createCountyZones} from 'tests/support/alerts';
 import {createLocation} from 'tests/support/models';
 import {createMonitoringDevice, getDeliveries, runBackgroundProcess} from 'tests/support/notifications';
 import {createStubClient} from 'tests/support/stubClient';
@@ -27,9 +28,9 @@ const sentTimes = recording.features
   .map(({properties}) => properties.sent)
   .sort((first, second) => Date.parse(first) - Date.parse(second));
 
-/** Its forecast zone does not exist, so only the county matches. Without coordinates it needs no point lookup. */
+/** Without coordinates, the location needs no point lookup. */
 function createCountyLocation(county) {
-  const zones = {forecastZone: `${county.slice(0, 2)}Z999`, county, fireZone: null};
+  const zones = createCountyZones(county);
   return createLocation({id: county, monitorAlerts: true, coordinates: null, area: {...createLocation().area, zones}});
 }
 

@@ -1,15 +1,11 @@
 import {readRecording, TEMPLATE_TIME} from 'tests/recordings/readRecording';
 import {planPoll, replayPolls} from 'tests/support/alertPolls';
+import {createCountyZones} from 'tests/support/alerts';
 import {createNotificationContent} from 'weather/alerts/notification/content';
 import {parseAlertCollection} from 'weather/alerts/parsing/alertResponse';
 
 function readAlerts(fileName) {
   return parseAlertCollection(readRecording(`nws/alerts/${fileName}`));
-}
-
-/** The forecast zone does not exist, so only the county matches. */
-function createCountyZones(county) {
-  return {forecastZone: `${county.slice(0, 2)}Z999`, county, fireZone: null};
 }
 
 describe('21 messages of 7 tornado warnings, replayed at their `sent` times', () => {

@@ -1,5 +1,6 @@
 import {listRecordings, readRecording, TEMPLATE_TIME} from 'tests/recordings/readRecording';
-import {getIds, getWords} from 'tests/support/alerts';
+import {getIds, TULSA_TIME_FORMAT} from 'tests/support/alerts';
+import {getWords} from 'tests/support/words';
 import {alertSchema} from 'types/alert';
 import {selectActiveAlerts} from 'weather/alerts/activeAlerts';
 import {selectLocationAlerts} from 'weather/alerts/locationAlerts';
@@ -8,7 +9,6 @@ import {getAlertTitle, isEmergency} from 'weather/alerts/text/labels';
 import {getAlertSections} from 'weather/alerts/text/sections';
 import {getAlertZoneKeys} from 'weather/alerts/warnedArea';
 
-const TIME_FORMAT = {timeZone: 'America/Chicago', is24Hour: false};
 /** These labels become the What, Where and When headings. */
 const CORE_LABELS = 'what where when hazard impact';
 
@@ -28,7 +28,7 @@ function readSnapshot(path) {
 describe.each(RESPONSES)('%s', (_path, body) => {
   const features = body.features.filter(({properties}) => properties.status !== 'Test');
   const alerts = parseAlertCollection(body);
-  const sectionsList = alerts.map(alert => getAlertSections(alert, TEMPLATE_TIME, TIME_FORMAT));
+  const sectionsList = alerts.map(alert => getAlertSections(alert, TEMPLATE_TIME, TULSA_TIME_FORMAT));
 
   test('gives a valid model for every Actual alert', () => {
     expect(getIds(alertSchema.array().parse(alerts))).toEqual(features.map(({properties}) => properties.id));
@@ -87,7 +87,7 @@ describe('the Iowa tornado outbreak', () => {
   });
 });
 
-test('the two flash flood emergencies are emergencies', () => {
+test('exactly two alerts of the nationwide response are emergencies', () => {
   const alerts = selectActiveAlerts(readSnapshot('alerts/active-nationwide-2026-07-15.json'), TEMPLATE_TIME);
   expect(alerts.filter(isEmergency).map(alert => [getAlertTitle(alert), alert.areaDesc])).toEqual([
     ['Flash Flood Emergency', 'Medina, TX'],

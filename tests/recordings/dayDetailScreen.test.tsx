@@ -67,7 +67,7 @@ describe.each([
     expect(getChartReadout('Wind')).toBe(testCase.expectedWind);
   });
 
-  test('has the expected amount', () => {
+  test('has the precipitation amount of the grid', () => {
     expect(screen.getByText(testCase.expectedAmount)).toBeOnTheScreen();
   });
 });

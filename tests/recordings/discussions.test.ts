@@ -1,6 +1,6 @@
 import {getResponseBody, listResponses} from 'tests/recordings/recordedResponses';
-import {getWords} from 'tests/support/alerts';
 import {getParsedWords} from 'tests/support/discussions';
+import {getWords} from 'tests/support/words';
 import {parseDiscussion} from 'weather/discussion';
 
 function parseRecording(name) {
@@ -28,7 +28,7 @@ test.each([
   expect([officeName, sections.length]).toEqual([expectedOffice, expectedCount]);
 });
 
-test.each(['denver', 'utqiagvik', 'san-juan', 'afd-PSR'])('no prose of %s is taken for a table', name => {
+test.each(['denver', 'utqiagvik', 'san-juan', 'afd-PSR'])('no prose of %s is parsed as a table', name => {
   expect(listTables(name)).toEqual([]);
 });
 

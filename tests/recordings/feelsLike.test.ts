@@ -13,7 +13,8 @@ test('all 216 cells of the NWS wind chill chart match', () => {
 
 test('the NWS heat index chart matches within 1 °F, except where it omits the high-humidity adjustment', () => {
   const cells = readReferenceTable('nws_heat_index_chart');
-  expect(cells.filter(cell => !(Math.abs(getRoundedFeelsLikeF(cell) - Number(cell.heat_index_f)) <= 1))).toMatchObject([
+  const isWithinOneDegree = cell => Math.abs(getRoundedFeelsLikeF(cell) - Number(cell.heat_index_f)) <= 1;
+  expect(cells.filter(cell => !isWithinOneDegree(cell))).toMatchObject([
     {temperature_f: '80', relative_humidity_percent: '95'},
     {temperature_f: '80', relative_humidity_percent: '100'},
   ]);

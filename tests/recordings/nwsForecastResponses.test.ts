@@ -2,7 +2,7 @@ import {fetchForecast} from 'network/nws/forecast';
 import {fetchGridForecast} from 'network/nws/gridForecast';
 import {fetchHourlyForecast} from 'network/nws/hourlyForecast';
 import {getResponseBody, listResponses} from 'tests/recordings/recordedResponses';
-import {DENVER_GRID} from 'tests/support/responseBodies';
+import {DENVER_GRID} from 'tests/support/models';
 import {createConstantClient} from 'tests/support/stubClient';
 import {sourceSchemas} from 'types/snapshot';
 
@@ -71,6 +71,7 @@ describe('grids', () => {
 
   test.each([
     ['FGZ', 'snowMm', 43.18],
+    ['FGZ', 'precipitationMm', 13.208],
     ['leavenworth', 'precipitationMm', 9.906],
   ])('the total of %s %s is %d', async (name, layer, expected) => {
     const grid = await parseGrid(getResponseBody('grid', name));

@@ -1,7 +1,7 @@
 import {fetchObservation, fetchUsableObservation} from 'network/nws/observation';
 import {fetchStations} from 'network/nws/stations';
 import {getResponseBody, listResponses} from 'tests/recordings/recordedResponses';
-import {DENVER_GRID, DENVER_STATION} from 'tests/support/responseBodies';
+import {DENVER_GRID, DENVER_STATION} from 'tests/support/models';
 import {createConstantClient, createStubClient} from 'tests/support/stubClient';
 import {observationSchema} from 'types/observation';
 import {logger} from 'utils/logger';

@@ -3,7 +3,7 @@ import {fetchDiscussion} from 'network/nws/discussion';
 import {fetchForecast} from 'network/nws/forecast';
 import {fetchPoint} from 'network/nws/points';
 import {getResponseBody, listResponses} from 'tests/recordings/recordedResponses';
-import {DENVER_COORDINATES, DENVER_GRID} from 'tests/support/responseBodies';
+import {DENVER_COORDINATES, DENVER_GRID} from 'tests/support/models';
 import {createConstantClient, settleWithFakeTimers} from 'tests/support/stubClient';
 
 test('the only recordings left out are the OpenAPI document and endpoints that the app does not call', () => {

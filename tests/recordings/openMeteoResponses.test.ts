@@ -1,6 +1,6 @@
 import {fetchAirQuality} from 'network/openMeteo/airQuality';
 import {getResponseBody, listResponses} from 'tests/recordings/recordedResponses';
-import {DENVER_COORDINATES} from 'tests/support/responseBodies';
+import {DENVER_COORDINATES} from 'tests/support/models';
 import {createConstantClient} from 'tests/support/stubClient';
 import {airQualitySchema} from 'types/airQuality';
 

@@ -2,7 +2,7 @@ import {fetchForecast} from 'network/nws/forecast';
 import {fetchGridForecast} from 'network/nws/gridForecast';
 import {fetchHourlyForecast} from 'network/nws/hourlyForecast';
 import {getResponseBody} from 'tests/recordings/recordedResponses';
-import {DENVER_GRID} from 'tests/support/responseBodies';
+import {DENVER_GRID} from 'tests/support/models';
 import {createConstantClient} from 'tests/support/stubClient';
 
 const TIME_ZONES = [

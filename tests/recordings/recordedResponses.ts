@@ -53,11 +53,12 @@ function getEndpoint({name, status}) {
   return Object.keys(NAME_PATTERNS).find(endpoint => NAME_PATTERNS[endpoint].test(name)) ?? 'other';
 }
 
+/** Every recorded response except the alerts. */
 const RESPONSES = listRecordings(/^(nws|open_meteo)\/(?!.*alerts).*\.json$/)
   .flatMap(readResponses)
   .filter(({name}) => !name.endsWith('#alerts'));
 
-/** Returns each `{name, status, body}` of `endpoint`: a key of NAME_PATTERNS, `error` or `other`. Alerts are omitted. */
+/** Returns each `{name, status, body}` of `endpoint`: a key of NAME_PATTERNS, `error` or `other`. */
 export function listResponses(endpoint) {
   return RESPONSES.filter(response => getEndpoint(response) === endpoint);
 }

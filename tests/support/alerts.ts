@@ -21,6 +21,11 @@ export function createZones(overrides = {}) {
   return {forecast: [], county: [], fire: [], ...overrides};
 }
 
+/** A location's zone codes. The forecast zone does not exist, so only the county matches. */
+export function createCountyZones(county) {
+  return {forecastZone: `${county.slice(0, 2)}Z999`, county, fireZone: null};
+}
+
 /** A square of one degree whose southwest corner is `lon`, `lat`. */
 export function createRing(lon, lat) {
   return [
@@ -138,9 +143,4 @@ export function createAlertFeature(properties = {}, geometry = null) {
 
 export function getIds(alerts) {
   return alerts.map(({id}) => id);
-}
-
-/** Splits `text` at all whitespace and punctuation. */
-export function getWords(text) {
-  return text.match(/[\p{L}\d]+/gu) ?? [];
 }

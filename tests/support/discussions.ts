@@ -1,4 +1,4 @@
-import {getWords} from 'tests/support/alerts';
+import {getWords} from 'tests/support/words';
 import {parseDiscussion} from 'weather/discussion';
 
 /** Parses `productText` and returns the words of all its parts, in order. */

@@ -1,5 +1,8 @@
 /** Model factories. Each returns a valid, unremarkable value with `overrides` applied. */
 
+export const DENVER_COORDINATES = {lat: 39.7392, lon: -104.9847};
+export const DENVER_GRID = {gridId: 'BOU', gridX: 63, gridY: 62};
+export const DENVER_STATION = {id: 'KDEN', name: 'Denver International Airport', distanceKm: 10};
 export const DENVER_ZONES = {forecastZone: 'COZ040', county: 'COC031', fireZone: 'COZ240'};
 
 export function createLocation(overrides = {}) {
@@ -9,9 +12,9 @@ export function createLocation(overrides = {}) {
     isCurrent: false,
     monitorAlerts: false,
     createdAt: '2026-05-01T00:00:00Z',
-    coordinates: {lat: 39.7392, lon: -104.9847},
+    coordinates: DENVER_COORDINATES,
     area: {zones: DENVER_ZONES, timeZone: 'America/Denver', officeId: 'BOU', nearestTown: 'Denver, CO'},
-    grid: {gridId: 'BOU', gridX: 63, gridY: 62},
+    grid: DENVER_GRID,
     pointCheckedAt: '2026-05-19T12:00:00Z',
     stationId: null,
     ...overrides,

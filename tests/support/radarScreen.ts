@@ -2,12 +2,12 @@ import {act, screen} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
+import {MAP_IDLE_DELAY_MS} from 'dev/radar/useMapGestures';
 import {advanceTimers, createDevice, flushUpdates, renderApp} from 'tests/support/renderApp';
 import {openTab} from 'tests/support/userActions';
 
 /** Screen readers get the map and the timestamp through other elements. */
 const INCLUDE_HIDDEN = {includeHiddenElements: true};
-const MAP_IDLE_DELAY_MS = 150;
 
 /** Opens Radar with a map that only records its props and those of its overlay. */
 export async function openRadarWithMockMap(scenarioName = 'severe-storms') {

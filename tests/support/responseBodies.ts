@@ -1,8 +1,5 @@
 /** Factories for provider response bodies. Each returns a small, valid value with `overrides` applied. */
-
-export const DENVER_COORDINATES = {lat: 39.7392, lon: -104.9847};
-export const DENVER_GRID = {gridId: 'BOU', gridX: 63, gridY: 62};
-export const DENVER_STATION = {id: 'KDEN', name: 'Denver International Airport', distanceKm: 10};
+import {DENVER_GRID} from 'tests/support/models';
 
 export function createQuantity(value, unit, overrides = {}) {
   return {unitCode: `wmoUnit:${unit}`, value, ...overrides};

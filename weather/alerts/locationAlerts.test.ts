@@ -24,8 +24,8 @@ const RED_FLAG_WARNING = createAdvisory({
 });
 const EXPIRED_ADVISORY = createAdvisory({expires: getTimestamp('13:35')});
 
-const createFresh = (...data) => ({data, fetchedAt: NOW});
-const createStale = (...data) => ({data, fetchedAt: getTime('13:30')});
+const createFreshResponse = (...data) => ({data, fetchedAt: NOW});
+const createStaleResponse = (...data) => ({data, fetchedAt: getTime('13:30')});
 
 /** Returns the ids of each non-empty list. */
 function selectIds(pointAlerts, zoneAlerts, overrides = {}) {
@@ -36,45 +36,51 @@ function selectIds(pointAlerts, zoneAlerts, overrides = {}) {
 
 describe('two fresh responses', () => {
   test('list each alert once, in display order', () => {
-    const response = createFresh(createAdvisory(), WARNING);
+    const response = createFreshResponse(createAdvisory(), WARNING);
     expect(selectIds(response, response)).toEqual({active: ['warning', 'advisory']});
   });
 
   test('add a fire zone alert that the point response omits', () => {
-    expect(selectIds(createFresh(), createFresh(RED_FLAG_WARNING))).toEqual({active: ['redFlag']});
+    expect(selectIds(createFreshResponse(), createFreshResponse(RED_FLAG_WARNING))).toEqual({active: ['redFlag']});
   });
 
   test('list a county warning whose polygon misses the point as elsewhere', () => {
-    expect(selectIds(createFresh(), createFresh(DISTANT_WARNING))).toEqual({elsewhere: ['warning']});
+    expect(selectIds(createFreshResponse(), createFreshResponse(DISTANT_WARNING))).toEqual({elsewhere: ['warning']});
   });
 
   test('omit an alert for another zone of the county', () => {
     const advisory = createAdvisory({zones: createZones({forecast: ['OKZ064']})});
-    expect(selectIds(createFresh(), createFresh(advisory))).toEqual({});
+    expect(selectIds(createFreshResponse(), createFreshResponse(advisory))).toEqual({});
   });
 
   test("ignore another county's later cancellation of the same event", () => {
-    const response = createFresh(WARNING, createWarningUpdate({action: 'CAN', counties: ['OKC037']}));
+    const response = createFreshResponse(WARNING, createWarningUpdate({action: 'CAN', counties: ['OKC037']}));
     expect(selectIds(response, response)).toEqual({active: ['warning']});
   });
 
   test("replace a message for two counties with the update for the location's county", () => {
     const warning = createWarning({counties: ['OKC037', 'OKC143']});
-    expect(selectIds(createFresh(warning), createFresh(createWarningUpdate()))).toEqual({active: ['update']});
+    expect(selectIds(createFreshResponse(warning), createFreshResponse(createWarningUpdate()))).toEqual({
+      active: ['update'],
+    });
   });
 
   test('prefer the point response to the polygon', () => {
-    expect(selectIds(createFresh(DISTANT_WARNING), createFresh(DISTANT_WARNING))).toEqual({active: ['warning']});
+    expect(selectIds(createFreshResponse(DISTANT_WARNING), createFreshResponse(DISTANT_WARNING))).toEqual({
+      active: ['warning'],
+    });
   });
 
   test('prefer the point response to zone codes from before a move', () => {
-    expect(selectIds(createFresh(createAdvisory()), createFresh(), {zones: DENVER_ZONES})).toEqual({
+    expect(selectIds(createFreshResponse(createAdvisory()), createFreshResponse(), {zones: DENVER_ZONES})).toEqual({
       active: ['advisory'],
     });
   });
 
   test('keep a warning that a response fetched 1 min later omits', () => {
-    expect(selectIds({data: [WARNING], fetchedAt: getTime('13:40')}, createFresh())).toEqual({active: ['warning']});
+    expect(selectIds({data: [WARNING], fetchedAt: getTime('13:40')}, createFreshResponse())).toEqual({
+      active: ['warning'],
+    });
   });
 });
 
@@ -87,12 +93,12 @@ describe('a fresh zone response and a stale point response', () => {
     ['keep a civil message that only the point response lists', [createEvacuation()], [], {active: ['evacuation']}],
     ['keep a listed alert active past `expires`', [EXPIRED_ADVISORY], [EXPIRED_ADVISORY], {active: ['advisory']}],
   ])('%s', (_description, pointData, zoneData, expected) => {
-    expect(selectIds(createStale(...pointData), createFresh(...zoneData))).toEqual(expected);
+    expect(selectIds(createStaleResponse(...pointData), createFreshResponse(...zoneData))).toEqual(expected);
   });
 
   test('move a warning whose updated polygon excludes the point to elsewhere', () => {
     const update = createWarningUpdate({polygons: POLYGONS_SOUTH_OF_TULSA});
-    expect(selectIds(createStale(WARNING), createFresh(update))).toEqual({elsewhere: ['update']});
+    expect(selectIds(createStaleResponse(WARNING), createFreshResponse(update))).toEqual({elsewhere: ['update']});
   });
 });
 
@@ -110,7 +116,7 @@ describe('a fresh point response and a stale zone response', () => {
       {active: ['warning']},
     ],
   ])('%s', (_description, pointData, zoneData, expected) => {
-    expect(selectIds(createFresh(...pointData), createStale(...zoneData))).toEqual(expected);
+    expect(selectIds(createFreshResponse(...pointData), createStaleResponse(...zoneData))).toEqual(expected);
   });
 });
 
@@ -120,15 +126,17 @@ describe('missing input', () => {
   });
 
   test('the zone response alone shows a warning that contains the point', () => {
-    expect(selectIds(undefined, createFresh(WARNING))).toEqual({active: ['warning']});
+    expect(selectIds(undefined, createFreshResponse(WARNING))).toEqual({active: ['warning']});
   });
 
   test('the point response alone needs no zones', () => {
-    expect(selectIds(createFresh(createAdvisory()), undefined, {zones: null})).toEqual({active: ['advisory']});
+    expect(selectIds(createFreshResponse(createAdvisory()), undefined, {zones: null})).toEqual({active: ['advisory']});
   });
 
   test('without coordinates, every warning for the county is active', () => {
-    expect(selectIds(createStale(), createFresh(DISTANT_WARNING), {coordinates: null})).toEqual({active: ['warning']});
+    expect(selectIds(createStaleResponse(), createFreshResponse(DISTANT_WARNING), {coordinates: null})).toEqual({
+      active: ['warning'],
+    });
   });
 });
 
@@ -138,11 +146,13 @@ describe('only stale responses', () => {
     ['list an alert between `expires` and `ends` as last known', EXPIRED_ADVISORY, {lastKnown: ['advisory']}],
     ['drop an alert after `ends`', {...EXPIRED_ADVISORY, ends: getTimestamp('13:40')}, {}],
   ])('%s', (_description, alert, expected) => {
-    expect(selectIds(createStale(alert), createStale(alert))).toEqual(expected);
+    expect(selectIds(createStaleResponse(alert), createStaleResponse(alert))).toEqual(expected);
   });
 
   test('do not list a warning elsewhere in the county as last known', () => {
-    expect(selectIds(createStale(), createStale({...DISTANT_WARNING, expires: getTimestamp('13:35')}))).toEqual({});
+    expect(
+      selectIds(createStaleResponse(), createStaleResponse({...DISTANT_WARNING, expires: getTimestamp('13:35')})),
+    ).toEqual({});
   });
 });
 

@@ -35,7 +35,7 @@ export interface LocationAlerts {
 }
 
 /** What the two responses and the location imply about one message. */
-interface Evidence {
+interface ClassifiedAlert {
   alert: Alert;
   isInPointResponse: boolean;
   isInZoneResponse: boolean;
@@ -45,14 +45,14 @@ interface Evidence {
   polygonRelation: 'inside' | 'outside' | 'noPolygon' | 'unknown';
 }
 
-function getZoneRelation(alert: Alert, zones: ZoneCodes | null): Evidence['zoneRelation'] {
+function getZoneRelation(alert: Alert, zones: ZoneCodes | null): ClassifiedAlert['zoneRelation'] {
   if (!zones || getAlertZoneKeys(alert).length === 0) {
     return 'unknown';
   }
   return isAddressedTo(alert, zones) ? 'addressed' : 'other';
 }
 
-function getPolygonRelation(alert: Alert, coordinates: Coordinates | null): Evidence['polygonRelation'] {
+function getPolygonRelation(alert: Alert, coordinates: Coordinates | null): ClassifiedAlert['polygonRelation'] {
   if (alert.polygons.length === 0) {
     return 'noPolygon';
   }
@@ -62,10 +62,11 @@ function getPolygonRelation(alert: Alert, coordinates: Coordinates | null): Evid
   return isInsideWarnedPolygon(alert, coordinates) ? 'inside' : 'outside';
 }
 
-function collectEvidence({pointAlerts, zoneAlerts, coordinates, zones}: LocationAlertsInput): Evidence[] {
+function classifyAlerts({pointAlerts, zoneAlerts, coordinates, zones}: LocationAlertsInput): ClassifiedAlert[] {
   const pointAlertsById = new Map(pointAlerts?.data.map(alert => [alert.id, alert]));
   const zoneAlertsById = new Map(zoneAlerts?.data.map(alert => [alert.id, alert]));
-  return [...new Map([...pointAlertsById, ...zoneAlertsById]).values()].map(alert => ({
+  const alertsById = new Map([...pointAlertsById, ...zoneAlertsById]);
+  return [...alertsById.values()].map(alert => ({
     alert,
     isInPointResponse: pointAlertsById.has(alert.id),
     isInZoneResponse: zoneAlertsById.has(alert.id),
@@ -78,7 +79,7 @@ function collectEvidence({pointAlerts, zoneAlerts, coordinates, zones}: Location
  * A county query also returns the alerts of every zone that overlaps the county. The point response and the polygon
  * override the zone codes, which are out of date after a move until the next point lookup.
  */
-function isRelevant({isInPointResponse, zoneRelation, polygonRelation}: Evidence): boolean {
+function isRelevant({isInPointResponse, zoneRelation, polygonRelation}: ClassifiedAlert): boolean {
   return isInPointResponse || polygonRelation === 'inside' || zoneRelation !== 'other';
 }
 
@@ -86,8 +87,8 @@ function isRelevant({isInPointResponse, zoneRelation, polygonRelation}: Evidence
  * Whether the distinctly newer response omits a message that it would list if the message were in force. That is how
  * most cancellations appear. Only VTEC messages qualify, because a civil message can lack the codes that a query uses.
  */
-function isWithdrawn(evidence: Evidence, {pointAlerts, zoneAlerts}: LocationAlertsInput): boolean {
-  const {alert, isInPointResponse, isInZoneResponse, zoneRelation, polygonRelation} = evidence;
+function isWithdrawn(classifiedAlert: ClassifiedAlert, {pointAlerts, zoneAlerts}: LocationAlertsInput): boolean {
+  const {alert, isInPointResponse, isInZoneResponse, zoneRelation, polygonRelation} = classifiedAlert;
   if (!pointAlerts || !zoneAlerts || !alert.vtec || isCancellation(alert) || zoneRelation !== 'addressed') {
     return false;
   }
@@ -97,25 +98,25 @@ function isWithdrawn(evidence: Evidence, {pointAlerts, zoneAlerts}: LocationAler
   if (zoneAlerts.fetchedAt > pointAlerts.fetchedAt) {
     return !isInZoneResponse;
   }
-  // The point query has been known to omit fire zone alerts.
+  // The point query can omit fire zone alerts.
   const isExpectedAtPoint = alert.zones.fire.length === 0 && ['inside', 'noPolygon'].includes(polygonRelation);
   return isExpectedAtPoint && !isInPointResponse;
 }
 
 /** The location counts as one zone, in which a message for other zones cancels and supersedes nothing. */
-function removeSuperseded(evidenceList: Evidence[], zones: ZoneCodes | null): Evidence[] {
+function removeSuperseded(classifiedAlerts: ClassifiedAlert[], zones: ZoneCodes | null): ClassifiedAlert[] {
   const collapsedAlerts = collapseAlerts(
-    evidenceList.map(({alert}) => alert),
+    classifiedAlerts.map(({alert}) => alert),
     alert => (getZoneRelation(alert, zones) === 'other' ? getAlertZoneKeys(alert) : [LOCATION_ZONE_KEY]),
   );
   const currentIds = new Set(collapsedAlerts.map(({alert}) => alert.id));
-  return evidenceList.filter(({alert}) => currentIds.has(alert.id));
+  return classifiedAlerts.filter(({alert}) => currentIds.has(alert.id));
 }
 
-function getListName(evidence: Evidence, input: LocationAlertsInput): keyof LocationAlerts | null {
-  const {alert, isInPointResponse, isInZoneResponse, polygonRelation} = evidence;
+function getListName(classifiedAlert: ClassifiedAlert, input: LocationAlertsInput): keyof LocationAlerts | null {
+  const {alert, isInPointResponse, isInZoneResponse, polygonRelation} = classifiedAlert;
   const {pointAlerts, zoneAlerts, now} = input;
-  if (!isRelevant(evidence) || hasAlertEnded(alert, now)) {
+  if (!isRelevant(classifiedAlert) || hasAlertEnded(alert, now)) {
     return null;
   }
   const listedAt = Math.max(
@@ -129,17 +130,17 @@ function getListName(evidence: Evidence, input: LocationAlertsInput): keyof Loca
   return isActive ? 'active' : 'lastKnown';
 }
 
-/** Either response can be missing or older than the other. An alert is shown unless the evidence excludes it. */
+/** Either response can be missing or older than the other. An alert is listed unless a rule excludes it. */
 export function selectLocationAlerts(input: LocationAlertsInput): LocationAlerts {
-  const evidenceList = removeSuperseded(
-    collectEvidence(input).filter(evidence => !isWithdrawn(evidence, input)),
+  const classifiedAlerts = removeSuperseded(
+    classifyAlerts(input).filter(classifiedAlert => !isWithdrawn(classifiedAlert, input)),
     input.zones,
   );
   const lists: LocationAlerts = {active: [], elsewhere: [], lastKnown: []};
-  for (const evidence of evidenceList.sort((first, second) => compareAlerts(first.alert, second.alert))) {
-    const listName = getListName(evidence, input);
+  for (const classifiedAlert of classifiedAlerts.sort((first, second) => compareAlerts(first.alert, second.alert))) {
+    const listName = getListName(classifiedAlert, input);
     if (listName) {
-      lists[listName].push(evidence.alert);
+      lists[listName].push(classifiedAlert.alert);
     }
   }
   return lists;

@@ -59,7 +59,7 @@ function isLaterMessage(listedAlert: Alert, {knownAlert, wasListed}: TrackingInp
   return intervalMs === 0 ? wasListed || listedAlert.references.includes(knownAlert.id) : intervalMs > 0;
 }
 
-/** Applies a location's lists to a message that the user has open. In doubt, the alert stays in effect. */
+/** Applies a location's lists to a message that the user has open. Inconclusive lists leave it in effect. */
 export function trackAlert(input: TrackingInput): TrackedAlert {
   const {knownAlert, now} = input;
   const listedAlert = findListedMessage(input);

@@ -25,10 +25,14 @@ test.each([
   ]);
 });
 
-test('echoes are ordered by distance and end at 80 km', () => {
-  const echoes = findEchoes([10, 1, RED], [10, 3, RED], [10, 11, RED]);
+test('echoes are ordered by distance', () => {
+  const echoes = findEchoes([10, 3, RED], [10, 11, RED]);
 
   expect(echoes.map(({distanceKm}) => Math.round(distanceKm))).toEqual([10, 70]);
+});
+
+test('a pixel 90 km away is outside the search radius', () => {
+  expect(findEchoes([10, 1, RED])).toEqual([]);
 });
 
 test.each([

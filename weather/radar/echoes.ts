@@ -17,6 +17,8 @@ export interface Echo {
 export const SEARCH_RADIUS_KM = 80;
 /** A pixel is 2 km wide or less. */
 const SEARCH_ZOOM = 6;
+const BYTES_PER_PIXEL = 4;
+const ALPHA_OFFSET = 3;
 
 /** Returns an area that contains the search radius around `center`, or null outside radar coverage. */
 export function getSearchArea(center: Coordinates): ImageArea | null {
@@ -28,15 +30,20 @@ export function getSearchArea(center: Coordinates): ImageArea | null {
 function createPixelReader(pixels: DataView): (index: number) => number | null {
   const dbzByColor = new Map<number, number>();
   return index => {
-    const getChannel = (offset: number): number => pixels.getUint8(4 * index + offset);
-    if (getChannel(3) === 0) {
+    const getChannel = (offset: number): number => pixels.getUint8(BYTES_PER_PIXEL * index + offset);
+    if (getChannel(ALPHA_OFFSET) === 0) {
       return null;
     }
-    const color = pixels.getUint32(4 * index);
+    const color = pixels.getUint32(BYTES_PER_PIXEL * index);
     const dbz = dbzByColor.get(color) ?? getReflectivityDbz([getChannel(0), getChannel(1), getChannel(2)]);
     dbzByColor.set(color, dbz);
     return dbz;
   };
+}
+
+function getBearingDeg(eastKm: number, northKm: number): number {
+  const signedBearingDeg = (Math.atan2(eastKm, northKm) * 180) / Math.PI;
+  return (signedBearingDeg + 360) % 360;
 }
 
 /** Returns the echoes within the search radius of `center`, nearest first. `png` shows `extent`. */
@@ -56,7 +63,7 @@ export function findNearbyEchoes(png: ArrayBuffer, extent: Extent, center: Coord
       const distanceKm = Math.hypot(eastKm, northKm);
       const dbz = distanceKm <= SEARCH_RADIUS_KM ? readDbz(row * image.width + column) : null;
       if (dbz !== null) {
-        echoes.push({dbz, distanceKm, bearingDeg: ((Math.atan2(eastKm, northKm) * 180) / Math.PI + 360) % 360});
+        echoes.push({dbz, distanceKm, bearingDeg: getBearingDeg(eastKm, northKm)});
       }
     }
   }

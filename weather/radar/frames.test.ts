@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 
+import {MINUTE_MS} from 'utils/time';
 import {findFrameIndex, isLoopOutdated, selectFrameTimes} from 'weather/radar/frames';
-
-const toTime = minute => minute * 60_000;
 
 /** Selects from a list with a time every 2 min for 2 h. All values are minutes. */
 function selectMinutes(newestMinute, nowMinute) {
-  const listedTimes = Array.from({length: 60}, (_, index) => toTime(newestMinute - 2 * index));
-  return selectFrameTimes(listedTimes, toTime(nowMinute)).map(time => time / 60_000);
+  const listedTimes = Array.from({length: 60}, (_, index) => (newestMinute - 2 * index) * MINUTE_MS);
+  return selectFrameTimes(listedTimes, nowMinute * MINUTE_MS).map(time => time / MINUTE_MS);
 }
 
 test('the loop has a frame near each 5-minute mark of the last hour, newest first', () => {
@@ -29,9 +28,9 @@ test('a list that ended an hour ago gives no frames', () => {
 });
 
 test('only listed times within an hour of the newest are selected, whatever the clock says', () => {
-  const listedTimes = fc.uniqueArray(fc.nat(toTime(120)), {minLength: 1, maxLength: 60});
-  const property = fc.property(listedTimes, fc.nat(toTime(300)), (times, now) => {
-    const recentTimes = times.filter(time => Math.max(...times) - time < toTime(60));
+  const listedTimes = fc.uniqueArray(fc.nat(120 * MINUTE_MS), {minLength: 1, maxLength: 60});
+  const property = fc.property(listedTimes, fc.nat(300 * MINUTE_MS), (times, now) => {
+    const recentTimes = times.filter(time => Math.max(...times) - time < 60 * MINUTE_MS);
 
     expect(recentTimes).toEqual(expect.arrayContaining(selectFrameTimes(times, now)));
   });
@@ -42,7 +41,7 @@ test.each([
   [20, false],
   [21, true],
 ])('a newest frame of %d min is outdated: %s', (ageMinutes, expected) => {
-  expect(isLoopOutdated(0, toTime(ageMinutes))).toBe(expected);
+  expect(isLoopOutdated(0, ageMinutes * MINUTE_MS)).toBe(expected);
 });
 
 test.each([

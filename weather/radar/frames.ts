@@ -27,6 +27,10 @@ function getNearestMark(time: number): number {
   return Math.round(time / FRAME_INTERVAL_MS) * FRAME_INTERVAL_MS;
 }
 
+function findNearestTime(times: number[], mark: number): number {
+  return times.reduce((nearest, time) => (Math.abs(time - mark) < Math.abs(nearest - mark) ? time : nearest));
+}
+
 /**
  * Returns one of `listedTimes` for each 5-minute mark of the last hour, newest first. The marks are fixed, so that a
  * refresh selects the frames that are already downloaded. The newest time always represents its mark.
@@ -36,11 +40,7 @@ export function selectFrameTimes(listedTimes: number[], now: number): number[] {
   // The device's clock can be behind the server's.
   const endTime = Math.max(now, newestTime);
   return [...Map.groupBy(listedTimes, getNearestMark)]
-    .map(([mark, times]) =>
-      times.includes(newestTime)
-        ? newestTime
-        : times.reduce((nearest, time) => (Math.abs(time - mark) < Math.abs(nearest - mark) ? time : nearest)),
-    )
+    .map(([mark, times]) => (times.includes(newestTime) ? newestTime : findNearestTime(times, mark)))
     .filter(time => isInLoop(time, endTime))
     .sort((first, second) => second - first);
 }

@@ -56,14 +56,15 @@ export function selectImageArea(viewport: Viewport, previousArea: ImageArea | nu
   }
 
   const extent = intersectExtents(getTileExtent(unwrapViewport(viewport, regionExtent), zoom), regionExtent);
+  if (!extent) {
+    return null;
+  }
   const toPixels = (meters: number): number => Math.max(Math.round(meters / getMetersPerPoint(zoom)), 1);
-  return (
-    extent && {
-      region,
-      zoom,
-      extent,
-      width: toPixels(extent.maxX - extent.minX),
-      height: toPixels(extent.maxY - extent.minY),
-    }
-  );
+  return {
+    region,
+    zoom,
+    extent,
+    width: toPixels(extent.maxX - extent.minX),
+    height: toPixels(extent.maxY - extent.minY),
+  };
 }

@@ -1,5 +1,6 @@
 import type {Coordinates} from 'types/location';
 import {type MapBounds, type MapCamera, MAX_ZOOM, MIN_ZOOM, type Size, type Viewport} from 'types/map';
+import {clampValue} from 'utils/math';
 
 /** In Web Mercator (EPSG:3857) meters. `y` increases northward. */
 export interface Point {
@@ -17,6 +18,8 @@ export interface Extent {
 
 const EARTH_RADIUS_M = 6_378_137;
 const WORLD_SIZE_M = 2 * Math.PI * EARTH_RADIUS_M;
+/** At zoom 0. */
+const WORLD_SIZE_POINTS = 256;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function projectCoordinates({lat, lon}: Coordinates): Point {
@@ -44,7 +47,7 @@ export function unprojectExtent({minX, minY, maxX, maxY}: Extent): MapBounds {
 }
 
 export function getMetersPerPoint(zoom: number): number {
-  return WORLD_SIZE_M / (256 * 2 ** zoom);
+  return WORLD_SIZE_M / (WORLD_SIZE_POINTS * 2 ** zoom);
 }
 
 /** Returns the number of Web Mercator meters in one kilometer on the ground at `lat`. */
@@ -111,7 +114,7 @@ export function getVisiblePart(extent: Extent, viewport: Viewport): Extent | nul
 }
 
 export function clampZoom(zoom: number): number {
-  return Math.min(Math.max(zoom, MIN_ZOOM), MAX_ZOOM);
+  return clampValue(zoom, MIN_ZOOM, MAX_ZOOM);
 }
 
 /** Returns the camera with the highest permitted zoom at which `extent` fits into `width` by `height` points. */

@@ -49,6 +49,8 @@ export const REFLECTIVITY_LEVELS = COLOR_STOPS.flatMap((stop, index) => {
 /** Returns the reflectivity whose color is nearest to the given one. */
 export function getReflectivityDbz([red, green, blue]: Rgb): number {
   const getDistance = ({rgb}: ReflectivityLevel): number => Math.hypot(rgb[0] - red, rgb[1] - green, rgb[2] - blue);
-  return REFLECTIVITY_LEVELS.reduce((nearest, level) => (getDistance(level) < getDistance(nearest) ? level : nearest))
-    .dbz;
+  const nearestLevel = REFLECTIVITY_LEVELS.reduce((nearest, level) =>
+    getDistance(level) < getDistance(nearest) ? level : nearest,
+  );
+  return nearestLevel.dbz;
 }

@@ -18,13 +18,16 @@ export const POLYGON_WARNING_EVENTS = [
   'Tornado Warning',
 ];
 
+const MIN_MAP_PRIORITY = 1;
 /** A map that included a more distant marker would make the polygon too small to read. */
 const MAX_MARKER_DISTANCE_KM = 150;
 
 /** Returns a positive integer. Where polygons overlap, the one with the highest priority is on top. */
 export function getMapPriority(alert: Alert): number {
+  // An unlisted event, such as a civil warning, has rank 0.
+  const eventRank = POLYGON_WARNING_EVENTS.indexOf(alert.event) + 1;
   const emergencyOffset = isEmergency(alert) ? POLYGON_WARNING_EVENTS.length : 0;
-  return POLYGON_WARNING_EVENTS.indexOf(alert.event) + 2 + emergencyOffset;
+  return MIN_MAP_PRIORITY + eventRank + emergencyOffset;
 }
 
 /**

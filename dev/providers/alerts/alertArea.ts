@@ -2,9 +2,10 @@ import type {Polygon} from 'geojson';
 
 import type {AlertTemplate} from 'dev/providers/alerts/alertTemplate';
 import type {County} from 'dev/providers/geography/counties';
-import {type Bounds, getBounds, getSquaredDistanceDeg} from 'dev/providers/geography/geometry';
+import {getBounds, getSquaredDistanceDeg} from 'dev/providers/geography/geometry';
 import {getCountyOffice} from 'dev/providers/geography/offices';
 import {findMaxBy, getCyclicItem, roundToStep} from 'dev/providers/math';
+import type {MapBounds} from 'types/map';
 
 export interface AlertArea {
   /** In alphabetical order. */
@@ -18,7 +19,7 @@ export interface AlertArea {
 const COUNTY_GROUP_SIZE_DEG = 1.4;
 
 /** Returns a quadrilateral that contains `bounds` and is tilted like the path of a storm. */
-function createPolygon({west, south, east, north}: Bounds): Polygon {
+function createPolygon({west, south, east, north}: MapBounds): Polygon {
   const tiltDeg = 0.03 + (north - south) * 0.15;
   const northwest = [west - tiltDeg, north + 0.02];
   const ring = [
@@ -37,7 +38,7 @@ function getCountyGroup(county: County): County[] {
   const getColumn = ({lon}: County): number => Math.round((lon - city.lon) / COUNTY_GROUP_SIZE_DEG);
   return counties
     .filter(other => getRow(other) === getRow(county) && getColumn(other) === getColumn(county))
-    .sort((a, b) => (a.name + a.fips < b.name + b.fips ? -1 : 1));
+    .sort((first, second) => (first.name + first.fips < second.name + second.fips ? -1 : 1));
 }
 
 /** Returns the area in which `county` receives `template`. Every county of that area gives the same result. */

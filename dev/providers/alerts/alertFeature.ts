@@ -93,7 +93,7 @@ export function createAlertFeature({id, issuance, area}: AlertMessage): object {
       sender: 'w-nws.webmaster@noaa.gov',
       senderName,
       headline: `${event} issued ${formatHeadlineTime(times.sent)}${headlineEnd} by ${senderName}`,
-      description: formatProductText(template.describe(createTextContext(template, area, times))),
+      description: formatProductText(template.createParagraphs(createTextContext(template, area, times))),
       instruction: instruction && formatProductText([instruction]),
       parameters: {...createVtecParameter(template, area, times), ...template.parameters},
     },

@@ -1,7 +1,9 @@
 import {tornadoEmergency, tornadoWarning, windAdvisory} from 'dev/providers/alerts/templates';
 import {fetchAlertById, fetchPointAlerts, fetchZoneAlerts} from 'network/nws/alerts';
 import {fetchPoint} from 'network/nws/points';
-import {createProviderClient, DENVER, TULSA} from 'tests/support/providerClient';
+import {TULSA_COORDINATES} from 'tests/support/alerts';
+import {DENVER_COORDINATES} from 'tests/support/models';
+import {createProviderClient} from 'tests/support/providerClient';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from 'utils/time';
 import {parseAlertCollection} from 'weather/alerts/parsing/alertResponse';
 
@@ -21,25 +23,28 @@ async function fetchAreaAlerts(client, params = {}) {
   return parseAlertCollection((await client.get('/alerts/active', {params})).data);
 }
 
-test.each([TULSA, DENVER, BURLINGTON])('severeStorms has four unsorted alerts at %j', async coordinates => {
-  const alerts = await fetchPointAlerts(createProviderClient('severeStorms').client, coordinates);
-  expect(getEvents(alerts)).toEqual([
-    'Wind Advisory',
-    'Severe Thunderstorm Warning',
-    'Hydrologic Outlook',
-    'Tornado Watch',
-  ]);
-});
+test.each([TULSA_COORDINATES, DENVER_COORDINATES, BURLINGTON])(
+  'severeStorms has four unsorted alerts at %j',
+  async coordinates => {
+    const alerts = await fetchPointAlerts(createProviderClient('severeStorms').client, coordinates);
+    expect(getEvents(alerts)).toEqual([
+      'Wind Advisory',
+      'Severe Thunderstorm Warning',
+      'Hydrologic Outlook',
+      'Tornado Watch',
+    ]);
+  },
+);
 
 test.each([
   ['severeStorms', 'Flash Flood Warning'],
   ['heatAndSmoke', 'Red Flag Warning'],
 ])('in %s only the zone query returns the %s', async (profileName, event) => {
-  expect(await fetchZoneOnlyEvents(createProviderClient(profileName).client, DENVER)).toEqual([event]);
+  expect(await fetchZoneOnlyEvents(createProviderClient(profileName).client, DENVER_COORDINATES)).toEqual([event]);
 });
 
 test('a warning has its local times, VTEC and threats', async () => {
-  const [, warning] = await fetchPointAlerts(createProviderClient('severeStorms').client, TULSA);
+  const [, warning] = await fetchPointAlerts(createProviderClient('severeStorms').client, TULSA_COORDINATES);
   expect(warning).toMatchObject({
     headline: 'Severe Thunderstorm Warning issued May 19 at 1:32PM CDT until May 19 at 2:15PM CDT by NWS Tulsa OK',
     ends: '2026-05-19T14:15:00-05:00',
@@ -65,15 +70,15 @@ test('the nationwide query filters by area and event', async () => {
 
 test('alerts do not change while they are in effect', async () => {
   const {client, device} = createProviderClient('severeStorms');
-  const alerts = await fetchPointAlerts(client, TULSA);
+  const alerts = await fetchPointAlerts(client, TULSA_COORDINATES);
   device.now += 30 * MINUTE_MS;
-  expect(await fetchPointAlerts(client, TULSA)).toEqual(alerts);
+  expect(await fetchPointAlerts(client, TULSA_COORDINATES)).toEqual(alerts);
 });
 
 test('an alert leaves the list when it ends', async () => {
   const {client, device} = createProviderClient('tornadoEmergency');
   device.now += HOUR_MS;
-  expect(getEvents(await fetchPointAlerts(client, TULSA))).toEqual(['Tornado Watch']);
+  expect(getEvents(await fetchPointAlerts(client, TULSA_COORDINATES))).toEqual(['Tornado Watch']);
 });
 
 describe('setAlerts', () => {
@@ -81,22 +86,22 @@ describe('setAlerts', () => {
     const {client, device, providers} = createProviderClient();
     device.now += DAY_MS;
     providers.setAlerts([tornadoWarning]);
-    expect(await fetchPointAlerts(client, TULSA)).toMatchObject([{sent: '2026-05-20T13:32:00-05:00'}]);
+    expect(await fetchPointAlerts(client, TULSA_COORDINATES)).toMatchObject([{sent: '2026-05-20T13:32:00-05:00'}]);
   });
 
   test('keeps an alert that the previous call also had', async () => {
     const {client, device, providers} = createProviderClient();
     providers.setAlerts([windAdvisory]);
-    const [advisory] = await fetchPointAlerts(client, TULSA);
+    const [advisory] = await fetchPointAlerts(client, TULSA_COORDINATES);
     device.now += HOUR_MS;
     providers.setAlerts([tornadoWarning, windAdvisory]);
-    expect((await fetchPointAlerts(client, TULSA))[1]).toEqual(advisory);
+    expect((await fetchPointAlerts(client, TULSA_COORDINATES))[1]).toEqual(advisory);
   });
 
   test('a tornado emergency is a new message of the same event as the tornado warning', async () => {
     const {client, providers} = createProviderClient();
     providers.setAlerts([tornadoWarning, tornadoEmergency]);
-    const [warning, emergency] = await fetchPointAlerts(client, TULSA);
+    const [warning, emergency] = await fetchPointAlerts(client, TULSA_COORDINATES);
     expect(emergency).toMatchObject({vtec: warning.vtec, threats: {damage: 'catastrophic', tornado: 'observed'}});
     expect(emergency.id).not.toBe(warning.id);
   });
@@ -104,7 +109,7 @@ describe('setAlerts', () => {
   test('eventNumberOffset makes a separate event', async () => {
     const {client, providers} = createProviderClient();
     providers.setAlerts([tornadoWarning, {...tornadoWarning, eventNumberOffset: 500}]);
-    const alerts = await fetchPointAlerts(client, TULSA);
+    const alerts = await fetchPointAlerts(client, TULSA_COORDINATES);
     expect(alerts.map(({vtec}) => vtec.eventKey)).toEqual(['KTSA.TO.W.0076', 'KTSA.TO.W.0576']);
   });
 
@@ -115,6 +120,6 @@ describe('setAlerts', () => {
     const {client, providers} = createProviderClient('winterStorm');
     providers.setAlerts([windAdvisory]);
     providers.setAlerts(templates);
-    expect(getEvents(await fetchPointAlerts(client, TULSA))).toEqual(expected);
+    expect(getEvents(await fetchPointAlerts(client, TULSA_COORDINATES))).toEqual(expected);
   });
 });

@@ -40,7 +40,7 @@ function createActiveAlertsResponse(messages: AlertMessage[], {now}: FakeRequest
   return createGeoJsonResponse({type: 'FeatureCollection', features, updated: formatUtcTimestamp(now)});
 }
 
-/** Omits fire zone alerts, as NWS has been seen to do, and polygons that miss the point. */
+/** Omits fire zone alerts, as NWS sometimes does, and polygons that miss the point. */
 export function servePointAlerts(request: FakeRequest, simulation: Simulation): FakeResponse {
   const point = parsePoint(request.query.get('point') ?? '');
   const county = findCounty(point);

@@ -35,6 +35,6 @@ export interface AlertTemplate {
   expiresInHours?: number;
   parameters?: Record<string, string[]>;
   /** Returns the paragraphs of the description. */
-  describe: (context: AlertTextContext) => string[];
+  createParagraphs: (context: AlertTextContext) => string[];
   instruction: string | null;
 }

@@ -1,11 +1,10 @@
 import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
-import type {Feature, FeatureCollection, MultiPolygon, Polygon} from 'geojson';
-import {feature} from 'topojson-client';
+import type {MultiPolygon, Polygon} from 'geojson';
 import countyAtlas from 'us-atlas/counties-10m.json';
 
+import {type NamedFeature, readFeatures} from 'dev/providers/geography/atlas';
 import {CITIES, type City} from 'dev/providers/geography/cities';
 import {
-  type Bounds,
   findNearest,
   getBounds,
   getSquaredDistanceDeg,
@@ -13,6 +12,7 @@ import {
   toCoordinates,
 } from 'dev/providers/geography/geometry';
 import type {Coordinates} from 'types/location';
+import type {MapBounds} from 'types/map';
 import {STATES_BY_FIPS_CODE} from 'weather/alerts/parsing/stateFipsCodes';
 
 /** A county is also one forecast zone and one fire zone. Its coordinates are those of `town`. */
@@ -31,10 +31,8 @@ export interface County extends Coordinates {
   referenceCity: City;
   geometry: Polygon | MultiPolygon;
   vertices: Coordinates[];
-  bounds: Bounds;
+  bounds: MapBounds;
 }
-
-type CountyFeature = Feature<Polygon | MultiPolygon, {name: string}>;
 
 /** Any other county's zones have the county's number. */
 const ZONE_OVERRIDES: Record<string, Pick<County, 'forecastZone' | 'fireZone'>> = {
@@ -46,7 +44,7 @@ const ZONE_OVERRIDES: Record<string, Pick<County, 'forecastZone' | 'fireZone'>> 
 /** The outlines are simplified, and omit some shores and barrier islands. */
 const SHORE_TOLERANCE_DEG = 0.1;
 
-function createCounty({id, properties: {name}, geometry}: CountyFeature): County {
+function createCounty({id, properties: {name}, geometry}: NamedFeature): County {
   const fips = String(id);
   const state = STATES_BY_FIPS_CODE[fips.slice(0, 2)] ?? '';
   const code = `${state}C${fips.slice(2)}`;
@@ -78,13 +76,12 @@ function createCounty({id, properties: {name}, geometry}: CountyFeature): County
 }
 
 /** The outlines are the US Census Bureau's. */
-function loadCounties(): County[] {
-  const topology = countyAtlas as unknown as Parameters<typeof feature>[0];
-  const {features} = feature(topology, 'counties') as unknown as FeatureCollection;
-  return (features as CountyFeature[]).map(createCounty);
-}
+export const COUNTIES = readFeatures(countyAtlas, 'counties').map(createCounty);
 
-export const COUNTIES = loadCounties();
+/** Whether an entry of `CITIES` lies in the county. */
+export function hasListedCity({code, referenceCity}: County): boolean {
+  return code === referenceCity.countyCode;
+}
 
 function findShoreCounty(candidates: County[], point: Coordinates): County | undefined {
   const nearVertices = candidates

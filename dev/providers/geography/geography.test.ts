@@ -4,12 +4,14 @@ import {NotCoveredError} from 'network/errors';
 import {fetchPointAlerts} from 'network/nws/alerts';
 import {fetchPoint} from 'network/nws/points';
 import {fetchStations} from 'network/nws/stations';
-import {createProviderClient, DENVER, TULSA} from 'tests/support/providerClient';
+import {TULSA_COORDINATES} from 'tests/support/alerts';
+import {DENVER_COORDINATES} from 'tests/support/models';
+import {createProviderClient} from 'tests/support/providerClient';
 
 const {client} = createProviderClient();
 
 test('Denver has its real zones and office', async () => {
-  expect((await fetchPoint(client, DENVER)).area).toEqual({
+  expect((await fetchPoint(client, DENVER_COORDINATES)).area).toEqual({
     zones: {forecastZone: 'COZ040', county: 'COC031', fireZone: 'COZ240'},
     officeId: 'BOU',
     timeZone: 'America/Denver',
@@ -27,18 +29,23 @@ test('each city of the table lies in the county that the table names', async () 
 });
 
 test('points 3 km apart have different grid cells', async () => {
-  const {grid} = await fetchPoint(client, {...TULSA, lat: TULSA.lat + 0.027});
-  expect(grid).not.toEqual((await fetchPoint(client, TULSA)).grid);
+  const {grid} = await fetchPoint(client, {...TULSA_COORDINATES, lat: TULSA_COORDINATES.lat + 0.027});
+  expect(grid).not.toEqual((await fetchPoint(client, TULSA_COORDINATES)).grid);
 });
 
-test.each([
+describe.each([
   ['Toronto', 43.6532, -79.3832],
   ['Vancouver', 49.2827, -123.1207],
   ['London', 51.5072, -0.1276],
   ['Mexico City', 19.4326, -99.1332],
-])('%s is not covered', async (_, lat, lon) => {
-  await expect(fetchPoint(client, {lat, lon})).rejects.toThrow(NotCoveredError);
-  await expect(fetchPointAlerts(client, {lat, lon})).rejects.toMatchObject({response: {status: 400}});
+])('%s', (_, lat, lon) => {
+  test('is not covered by the point lookup', async () => {
+    await expect(fetchPoint(client, {lat, lon})).rejects.toThrow(NotCoveredError);
+  });
+
+  test('gets status 400 from the alert query', async () => {
+    await expect(fetchPointAlerts(client, {lat, lon})).rejects.toMatchObject({response: {status: 400}});
+  });
 });
 
 test('American Samoa has no grid', async () => {
@@ -46,8 +53,8 @@ test('American Samoa has no grid', async () => {
 });
 
 test.each([
-  ['Tulsa International Airport', TULSA],
-  ['Denver International Airport', DENVER],
+  ['Tulsa International Airport', TULSA_COORDINATES],
+  ['Denver International Airport', DENVER_COORDINATES],
 ])('%s is the nearest station of its city', async (name, coordinates) => {
   const {grid} = await fetchPoint(client, coordinates);
   expect((await fetchStations(client, grid, coordinates))[0].name).toBe(name);

@@ -2,25 +2,23 @@ import type {Position} from 'geojson';
 
 import {findMaxBy} from 'dev/providers/math';
 import type {Coordinates} from 'types/location';
-
-export interface Bounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
+import type {MapBounds} from 'types/map';
 
 export function toCoordinates([lon = 0, lat = 0]: Position): Coordinates {
   return {lat, lon};
 }
 
-export function getBounds(points: Coordinates[]): Bounds {
+export function getBounds(points: Coordinates[]): MapBounds {
   const lats = points.map(({lat}) => lat);
   const lons = points.map(({lon}) => lon);
   return {west: Math.min(...lons), south: Math.min(...lats), east: Math.max(...lons), north: Math.max(...lats)};
 }
 
-export function isNearBounds({lat, lon}: Coordinates, {west, south, east, north}: Bounds, marginDeg: number): boolean {
+export function isNearBounds(
+  {lat, lon}: Coordinates,
+  {west, south, east, north}: MapBounds,
+  marginDeg: number,
+): boolean {
   return lon >= west - marginDeg && lon <= east + marginDeg && lat >= south - marginDeg && lat <= north + marginDeg;
 }
 

@@ -30,9 +30,11 @@ function createOffice(city: City): Office {
 }
 
 /** Where several cities share an office, it is located in the first. */
-export const OFFICES = CITIES.filter(city => city === CITIES.find(({officeId}) => officeId === city.officeId)).map(
-  createOffice,
-);
+function isOfficeCity(city: City): boolean {
+  return city === CITIES.find(({officeId}) => officeId === city.officeId);
+}
+
+export const OFFICES = CITIES.filter(isOfficeCity).map(createOffice);
 
 export function getOffice(officeId: string | undefined): Office {
   const office = OFFICES.find(({id}) => id === officeId);

@@ -38,6 +38,9 @@ interface EventState {
 }
 
 const NO_EVENT: EventState = {phenomenon: null, chancePct: 0, liquidIn: 0, coolingF: 0};
+export const DAY_START_HOUR = 6;
+export const NIGHT_START_HOUR = 18;
+const PEAK_WIND_HOUR = 14;
 const LOW_HOUR = 5;
 const HIGH_HOUR = 15;
 const INITIAL_BLEND_HOURS = 6;
@@ -108,24 +111,22 @@ export function getModelHour({profile, startTime, timeZone}: WeatherModel, time:
     profileHour,
   );
   const {phenomenon, chancePct, liquidIn, coolingF} = findDominantEvent(profile, profileHour, startHour);
+  const blendFraction = Math.min(Math.abs(profileHour - startHour) / INITIAL_BLEND_HOURS, 1);
   const blendInitialValue = (initialValue: number | undefined, value: number): number =>
-    interpolateValue(
-      initialValue ?? value,
-      value,
-      Math.min(Math.abs(profileHour - startHour) / INITIAL_BLEND_HOURS, 1),
-    );
+    interpolateValue(initialValue ?? value, value, blendFraction);
   const tempF = Math.round(
     blendInitialValue(profile.initialValues?.tempF, getDiurnalTempF(profile.days, profileHour) - coolingF),
   );
-  const diurnalWindFactor = 0.8 + 0.2 * Math.cos((Math.PI * (localHour - 14)) / 12);
+  const diurnalWindFactor = 0.8 + 0.2 * Math.cos((Math.PI * (localHour - PEAK_WIND_HOUR)) / 12);
   const windMph = blendInitialValue(profile.initialValues?.windMph, noonWindMph * diurnalWindFactor);
   const saturation = phenomenon?.isDry ? 0 : chancePct / 100;
+  // Rises from 0% at a sky cover of 25% to 10% under an overcast sky.
   const backgroundPrecipPct = Math.max(0, Math.round((skyCoverPct - 25) / 7.5));
 
   return {
     time: floorToStep(time, HOUR_MS),
     localHour,
-    isDaytime: localHour >= 6 && localHour < 18,
+    isDaytime: localHour >= DAY_START_HOUR && localHour < NIGHT_START_HOUR,
     tempF,
     dewpointF: Math.min(tempF - (saturation < 0.9 ? 2 : 0), Math.round(dewpointF + 3 * saturation)),
     skyCoverPct: Math.round(interpolateValue(skyCoverPct, 100, saturation)),

@@ -11,11 +11,13 @@ import {fetchObservation} from 'network/nws/observation';
 import {fetchPoint} from 'network/nws/points';
 import {fetchStations} from 'network/nws/stations';
 import {fetchAirQuality} from 'network/openMeteo/airQuality';
-import {createProviderClient, DENVER, TULSA} from 'tests/support/providerClient';
+import {TULSA_COORDINATES} from 'tests/support/alerts';
+import {DENVER_COORDINATES} from 'tests/support/models';
+import {createProviderClient} from 'tests/support/providerClient';
 import {logger} from 'utils/logger';
 import {DAY_MS, HOUR_MS} from 'utils/time';
 
-async function fetchSources({client}, coordinates = TULSA) {
+async function fetchSources({client}, coordinates = TULSA_COORDINATES) {
   const {area, grid} = await fetchPoint(client, coordinates);
   const [station] = await fetchStations(client, grid, coordinates);
   return {
@@ -125,8 +127,8 @@ describe('profiles', () => {
   });
 
   test.each([
-    ['Tulsa', 'Partly Cloudy', 4, TULSA],
-    ['Denver', 'Partly Cloudy', 0, DENVER],
+    ['Tulsa', 'Partly Cloudy', 4, TULSA_COORDINATES],
+    ['Denver', 'Partly Cloudy', 0, DENVER_COORDINATES],
     ['Fairbanks', 'Light Snow', 1, {lat: 64.8378, lon: -147.7164}],
     ['Phoenix', 'Smoke', 2, {lat: 33.4484, lon: -112.074}],
     ['Seattle', 'Rain', 0, {lat: 47.6062, lon: -122.3321}],

@@ -59,7 +59,7 @@ function describeAviation(hours: ModelHour[], {city}: Office): string {
 function createTemperatureTable(periods: Period[], {city, counties}: Office): string {
   const otherTowns = counties
     .filter(({code}) => code !== city.countyCode)
-    .sort((a, b) => getSquaredDistanceDeg(a, city) - getSquaredDistanceDeg(b, city))
+    .sort((first, second) => getSquaredDistanceDeg(first, city) - getSquaredDistanceDeg(second, city))
     .map(({town}) => town);
   const formatCells = (values: number[]): string => values.map(value => String(value).padStart(4)).join('');
   const chances = formatCells(periods.map(({precipPct}) => roundToStep(precipPct, 10)));

@@ -3,22 +3,27 @@ import type {ModelHour} from 'dev/providers/model/hourlyModel';
 import {findPeakHour, getCondition, getSkyCondition} from 'dev/providers/nws/conditions';
 import type {Period} from 'dev/providers/nws/periods';
 import type {UnitSystem} from 'dev/providers/nws/unitSystems';
-import {joinParts} from 'utils/text';
+import {capitalizeFirstLetter, joinParts} from 'utils/text';
 
 /** A weaker gust appears in neither a narrative nor an observation. */
 export const MIN_REPORTED_GUST_MPH = 20;
 
+/** Separate from the app's list, so that an error in that list cannot cancel itself out. */
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 const DIRECTION_NAMES = ['North', 'Northeast', 'East', 'Southeast', 'South', 'Southwest', 'West', 'Northwest'];
 
 function toSentenceCase(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1).toLowerCase();
+  return capitalizeFirstLetter(text.toLowerCase());
 }
 
 function formatHour(localHour: number): string {
-  return `${((localHour + 11) % 12) + 1}${localHour % 24 < 12 ? 'am' : 'pm'}`
-    .replace('12pm', 'noon')
-    .replace('12am', 'midnight');
+  if (localHour % 24 === 0) {
+    return 'midnight';
+  }
+  if (localHour === 12) {
+    return 'noon';
+  }
+  return localHour < 12 ? `${localHour}am` : `${localHour - 12}pm`;
 }
 
 export function formatWindDirection(hours: ModelHour[], names = COMPASS_POINTS): string {

@@ -1,6 +1,12 @@
 import {toWallClockMs} from 'dev/providers/localTime';
 import {getCyclicItem, groupConsecutive} from 'dev/providers/math';
-import {getModelHours, type ModelHour, type WeatherModel} from 'dev/providers/model/hourlyModel';
+import {
+  DAY_START_HOUR,
+  getModelHours,
+  type ModelHour,
+  NIGHT_START_HOUR,
+  type WeatherModel,
+} from 'dev/providers/model/hourlyModel';
 
 /** A day or a night. The first period begins at the current hour. */
 export interface Period {
@@ -19,10 +25,10 @@ const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Frida
 
 /** Returns the names of the first periods. After "Overnight", the coming day already has its weekday name. */
 function getLeadingNames(localHour: number): string[] {
-  if (localHour < 6) {
+  if (localHour < DAY_START_HOUR) {
     return ['Overnight'];
   }
-  if (localHour < 18) {
+  if (localHour < NIGHT_START_HOUR) {
     return [localHour < 12 ? 'Today' : 'This Afternoon', 'Tonight'];
   }
   return ['Tonight'];

@@ -1,4 +1,4 @@
-import {COUNTIES, type County} from 'dev/providers/geography/counties';
+import {COUNTIES, type County, hasListedCity} from 'dev/providers/geography/counties';
 import {OFFICES, parseGridpoint} from 'dev/providers/geography/offices';
 import {NWS} from 'dev/providers/hosts';
 import type {FakeRequest, FakeResponse} from 'dev/providers/http';
@@ -19,8 +19,8 @@ const STATION_OFFSET_DEG = {lat: 0.05, lon: 0.085};
 const REMOTE_STATION_OFFSET_DEG = 0.3;
 
 function createAirport(county: County, countyIndex: number): Station {
-  const {countyCode, officeId, stationId, stationName} = county.referenceCity;
-  const hasCity = countyCode === county.code;
+  const {officeId, stationId, stationName} = county.referenceCity;
+  const hasCity = hasListedCity(county);
   return {
     // The base-36 index starts with a digit, so it differs from every id of the city table.
     id: hasCity ? stationId : `K${countyIndex.toString(36).toUpperCase().padStart(3, '0')}`,
@@ -49,7 +49,7 @@ export function serveStations({pathParams, query}: FakeRequest): FakeResponse {
   const airports = AIRPORTS.filter(({officeId}) => officeId === office.id);
   const nearestStations = [...airports, createRemoteStation(office.id, center)]
     .map(station => ({station, distanceKm: getDistanceKm(center, station)}))
-    .sort((a, b) => a.distanceKm - b.distanceKm)
+    .sort((first, second) => first.distanceKm - second.distanceKm)
     .slice(0, Number(query.get('limit') ?? DEFAULT_STATION_COUNT));
   return createGeoJsonResponse({
     type: 'FeatureCollection',

@@ -21,7 +21,7 @@ export interface AlertNotification {
   record: NotificationRecord;
 }
 
-/** Does the work that is equal for all devices. `alerts` is a response that was just fetched, not yet collapsed. */
+/** One index serves all devices. `alerts` is a response that was just fetched, not yet collapsed. */
 export function createAlertIndex(alerts: readonly Alert[], now: number): AlertIndex {
   const notifiableAlerts = collapseAlerts(alerts)
     .filter(({alert}) => !hasAlertEnded(alert, now) && !isExpirationNotice(alert))

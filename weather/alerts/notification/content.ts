@@ -42,7 +42,7 @@ function truncateLine(text: string): string {
   return codePoints.length > MAX_LINE_LENGTH ? `${codePoints.slice(0, MAX_LINE_LENGTH - 1).join('')}…` : text;
 }
 
-/** The threat line tells an escalation from the notification before it. */
+/** The threat line distinguishes an escalation from the notification before it. */
 function formatBody({alert, record}: AlertNotification, now: number, is24Hour: boolean): string {
   const lines = [
     joinParts([getCustomHeadline(alert), ...getThreatLabels(alert)]),

@@ -11,31 +11,36 @@ import {
 import {createAlertIndex} from 'weather/alerts/notification/alertIndex';
 import {findCurrentNotification, planNotifications} from 'weather/alerts/notification/plan';
 
-function findAfterChange(plannedAlerts, currentAlerts) {
+function findNotificationAfterChange(plannedAlerts, currentAlerts) {
   const {notifications} = planPoll({alerts: plannedAlerts, monitoredZones: [TULSA_ZONES, CREEK_ZONES]});
   return findCurrentNotification(createAlertIndex(currentAlerts, NOW), notifications[0].record);
 }
 
 test.each([
-  ['no change', createWarning(), 'warning'],
-  ['a routine update', createWarningUpdate(), 'update'],
-  ['an update for another county', createWarningUpdate({counties: ['OKC037']}), undefined],
-  ['an escalation', createWarningUpdate({threats: {damage: 'catastrophic'}}), undefined],
-  ['an expiration notice', createWarningUpdate({action: 'EXP'}), undefined],
-])('the current message of a planned warning after %s', (_description, alert, expectedId) => {
-  expect(findAfterChange([createWarning()], [alert])?.alert.id).toBe(expectedId);
+  ['no change', 'warning', createWarning()],
+  ['a routine update', 'update', createWarningUpdate()],
+])('after %s, a planned warning is delivered as message "%s"', (_description, expectedId, alert) => {
+  expect(findNotificationAfterChange([createWarning()], [alert]).alert.id).toBe(expectedId);
+});
+
+test.each([
+  ['an update for another county', createWarningUpdate({counties: ['OKC037']})],
+  ['an escalation', createWarningUpdate({threats: {damage: 'catastrophic'}})],
+  ['an expiration notice', createWarningUpdate({action: 'EXP'})],
+])('a planned warning is not delivered after %s has replaced it', (_description, alert) => {
+  expect(findNotificationAfterChange([createWarning()], [alert])).toBeNull();
 });
 
 test('a statement is replaced by the message that references it', () => {
   const update = createStatement({id: 'update', sender: 'NWS Norman OK', references: ['statement']});
 
-  expect(findAfterChange([createStatement()], [update]).alert.id).toBe('update');
+  expect(findNotificationAfterChange([createStatement()], [update]).alert.id).toBe('update');
 });
 
 test('a notification for two messages of one event keeps the zones of both', () => {
   const alerts = [createWarning(), createWarning({id: 'creek', counties: ['OKC037']})];
 
-  expect(findAfterChange(alerts, alerts).record.zoneKeys).toEqual(['county:OKC037', 'county:OKC143']);
+  expect(findNotificationAfterChange(alerts, alerts).record.zoneKeys).toEqual(['county:OKC037', 'county:OKC143']);
 });
 
 test('onlyCategory leaves the other categories to the next plan', () => {

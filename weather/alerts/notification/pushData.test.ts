@@ -24,7 +24,7 @@ describe('parsePushData', () => {
 describe('recordPush', () => {
   const firstResult = recordPush([], receivePush(createWarning()), NOW);
 
-  test('the first push is no duplicate', () => {
+  test('the first push is not a duplicate', () => {
     expect(firstResult.isDuplicate).toBe(false);
   });
 
@@ -35,7 +35,7 @@ describe('recordPush', () => {
     });
   });
 
-  test('an escalation is no duplicate', () => {
+  test('an escalation is not a duplicate', () => {
     const pushRecord = receivePush(createWarningUpdate({threats: {tornado: 'observed'}}));
     expect(recordPush(firstResult.records, pushRecord, NOW).isDuplicate).toBe(false);
   });

@@ -46,6 +46,7 @@ export function createRecordTemplate(alert: Alert, now: number): RecordTemplate 
   };
 }
 
+/** The index is negated, because the schema lists the highest severity first. */
 function getSeverityRank({severity}: NotificationRecord): number {
   return -alertSeveritySchema.options.indexOf(severity);
 }
@@ -110,7 +111,11 @@ export function mergeRecord(records: Records, record: NotificationRecord): Notif
     ? isAlreadyNotified(records, record)
     : records.some(({alertId}) => alertId === record.alertId);
   const extendedRecords = records.map(previous => extendRecord(previous, record));
-  return isRedundant ? extendedRecords : [...extendedRecords, records.reduce(extendRecord, record)];
+  if (isRedundant) {
+    return extendedRecords;
+  }
+  // The appended record takes the latest end that any record of its event has.
+  return [...extendedRecords, records.reduce(extendRecord, record)];
 }
 
 export function removeExpiredRecords(records: Records, now: number): NotificationRecord[] {

@@ -100,7 +100,7 @@ const collectionSchema = z.object({features: z.array(z.unknown())});
 
 /**
  * Returns the Actual messages of an `/alerts/active` body, including cancellations and duplicates.
- * Throws a ZodError when `body` is no feature collection, or when all of its Actual features are invalid.
+ * Throws a ZodError when `body` is not a feature collection, or when all of its Actual features are invalid.
  */
 export function parseAlertCollection(body: unknown): Alert[] {
   const {features} = collectionSchema.parse(body);

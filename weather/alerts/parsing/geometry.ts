@@ -5,10 +5,18 @@ import {coordinatesSchema} from 'types/location';
 
 type Ring = AlertPolygon[number];
 
+/** A triangle and its closing position. */
+const MIN_RING_LENGTH = 4;
+
 /** Turf throws on a ring whose last position differs from its first. */
 function closeRing(ring: Ring): Ring {
   const [first] = ring;
-  return !first || first.every((value, index) => value === ring.at(-1)?.[index]) ? ring : [...ring, first];
+  const last = ring.at(-1);
+  if (!first || !last) {
+    return ring;
+  }
+  const isClosed = first[0] === last[0] && first[1] === last[1];
+  return isClosed ? ring : [...ring, first];
 }
 
 const positionSchema = z
@@ -18,7 +26,7 @@ const positionSchema = z
 const ringSchema = z
   .array(positionSchema)
   .transform(closeRing)
-  .refine(ring => ring.length >= 4);
+  .refine(ring => ring.length >= MIN_RING_LENGTH);
 
 const polygonSchema = z.array(ringSchema).min(1);
 

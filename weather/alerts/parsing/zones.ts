@@ -6,7 +6,10 @@ interface Geocode {
   SAME: string[];
 }
 
+/** Captures the zone type and the code. */
 const ZONE_URL_PATTERN = /\/zones\/(forecast|county|fire)\/(\w+)$/;
+const COUNTY_UGC_PATTERN = /^..C/;
+const ZONE_UGC_PATTERN = /^..Z/;
 /** One digit for a part of the county, then the state and county FIPS codes. */
 const SAME_PATTERN = /^\d(\d{2})(\d{3})$/;
 
@@ -18,9 +21,12 @@ function convertSameCode(sameCode: string): string | null {
 }
 
 function parseGeocode({UGC, SAME}: Geocode): Alert['zones'] {
-  const counties = [...UGC.filter(code => code[2] === 'C'), ...SAME.flatMap(code => convertSameCode(code) ?? [])];
+  const counties = [
+    ...UGC.filter(code => COUNTY_UGC_PATTERN.test(code)),
+    ...SAME.flatMap(code => convertSameCode(code) ?? []),
+  ];
   // A UGC code does not distinguish a forecast zone from a fire zone.
-  const zoneCodes = UGC.filter(code => code[2] === 'Z');
+  const zoneCodes = UGC.filter(code => ZONE_UGC_PATTERN.test(code));
   return {forecast: zoneCodes, county: counties, fire: zoneCodes};
 }
 

@@ -18,7 +18,10 @@ function getAreaNames(alert: Alert, preferredZoneKeys: readonly string[]): strin
     .filter(name => name !== '');
   // The service lists names and zones in the same order. A civil authority's `areaDesc` is free text.
   const zoneKeys = getAlertZoneKeys(alert);
-  const isPreferred = zoneKeys.map(zoneKey => zoneKeys.length === names.length && preferredZoneKeys.includes(zoneKey));
+  if (zoneKeys.length !== names.length) {
+    return names;
+  }
+  const isPreferred = zoneKeys.map(zoneKey => preferredZoneKeys.includes(zoneKey));
   return [
     ...names.filter((_name, index) => isPreferred[index]),
     ...names.filter((_name, index) => !isPreferred[index]),

@@ -31,7 +31,11 @@ export function reflowDescription(description: string): string {
 
 function parseParagraph(paragraph: string): Paragraph {
   const match = LABEL_PATTERNS.map(pattern => pattern.exec(paragraph)).find(result => result !== null);
-  return {label: match?.[1]?.toUpperCase() ?? null, text: paragraph.slice(match?.[0].length)};
+  if (!match) {
+    return {label: null, text: paragraph};
+  }
+  const [prefix, label = ''] = match;
+  return {label: label.toUpperCase(), text: paragraph.slice(prefix.length)};
 }
 
 /** Returns all of `description` except its product code. */

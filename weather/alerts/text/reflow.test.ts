@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {getWords} from 'tests/support/alerts';
+import {getWords} from 'tests/support/words';
 import {reflowText} from 'weather/alerts/text/reflow';
 
 const FULL_LINE = 'Strong winds will develop this afternoon along the whole of the';

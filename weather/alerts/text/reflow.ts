@@ -3,6 +3,8 @@ const MIN_WRAP_WIDTH = 54;
 /** A longer line comes from a sender that does not wrap its text. */
 const MAX_WRAP_WIDTH = 90;
 
+/** Starts each list item of reflowed text. */
+export const BULLET_PREFIX = '• ';
 const BULLET_PATTERN = /^[*-] +/;
 /** A period of a marine forecast, such as `.TUE NIGHT...`. */
 const FORECAST_PERIOD_PATTERN = /^\.[A-Z]/;
@@ -41,7 +43,7 @@ function getLineSeparator(line: string, nextLine: string | undefined): string {
 /** Spaces do not align columns in a proportional font, so the cells of a table row are separated by commas. */
 function formatLine(line: string): string {
   return line
-    .replace(BULLET_PATTERN, '• ')
+    .replace(BULLET_PATTERN, BULLET_PREFIX)
     .replace(/^\.(?=[A-Z])/, '')
     .replace(/ +:/g, ':')
     .replace(/([\w)])(?:\.\.\.)? {4,}/g, '$1, ')

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import {createWarning, getWords, NOW, TULSA_TIME_FORMAT} from 'tests/support/alerts';
+import {createWarning, NOW, TULSA_TIME_FORMAT} from 'tests/support/alerts';
+import {getWords} from 'tests/support/words';
 import {getAlertSections} from 'weather/alerts/text/sections';
 
 function getSections(paragraphs, overrides = {}) {

@@ -1,5 +1,5 @@
 import type {Alert} from 'types/alert';
-import {joinParts} from 'utils/text';
+import {capitalizeFirstLetter, joinParts} from 'utils/text';
 import type {TimeFormat} from 'utils/timeFormat';
 import {getAlertTitle, isEmergency} from 'weather/alerts/text/labels';
 import {type Paragraph, parseParagraphs, reflowDescription} from 'weather/alerts/text/paragraphs';
@@ -15,7 +15,7 @@ export interface AlertSection {
 }
 
 /** In each text, a blank line separates paragraphs and a list item starts with `• `. */
-export interface AlertSections {
+interface AlertSections {
   what: string;
   /** Null when the message names no area. */
   where: string | null;
@@ -77,7 +77,7 @@ function getOtherSections(paragraphs: Paragraph[], usedParagraphs: Set<Paragraph
       textsByLabel.set(label, joinParts([textsByLabel.get(label), paragraph.text], '\n\n'));
     }
   }
-  return [...textsByLabel].map(([key, text]) => ({title: key.charAt(0) + key.slice(1).toLowerCase(), text}));
+  return [...textsByLabel].map(([key, text]) => ({title: capitalizeFirstLetter(key.toLowerCase()), text}));
 }
 
 export function getAlertSections(alert: Alert, now: number, format: TimeFormat): AlertSections {

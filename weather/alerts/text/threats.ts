@@ -2,11 +2,10 @@ import type {Alert} from 'types/alert';
 import type {Units} from 'types/settings';
 import {getThreatLabels} from 'weather/alerts/text/labels';
 import {formatWindSpeed, joinMeasurement} from 'weather/format';
-
-const CM_PER_INCH = 2.54;
+import {convertInchesToCm} from 'weather/units';
 
 function formatHailSize(sizeInches: number, tempUnit: Units['tempUnit']): string {
-  return tempUnit === 'F' ? `${sizeInches} in` : `${(sizeInches * CM_PER_INCH).toFixed(1)} cm`;
+  return tempUnit === 'F' ? `${sizeInches} in` : `${convertInchesToCm(sizeInches).toFixed(1)} cm`;
 }
 
 /** Returns a label for each threat that `alert` states: `Tornado observed`, `Wind 70 mph`, `Hail 1.75 in`. */

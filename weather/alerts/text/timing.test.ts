@@ -119,7 +119,9 @@ describe('getTimelineSpan', () => {
     fc.assert(
       fc.property(timestampArbitrary, timestampArbitrary, (onset, ends) => {
         const {start, end} = getTimelineSpan(createAdvisory({onset, ends}), NOW);
-        expect(start >= 0 && start <= end && end <= 1).toBe(true);
+        expect(start).toBeGreaterThanOrEqual(0);
+        expect(end).toBeGreaterThanOrEqual(start);
+        expect(end).toBeLessThanOrEqual(1);
       }),
       {seed: 1},
     );

@@ -1,4 +1,5 @@
 import type {Alert} from 'types/alert';
+import {clampValue} from 'utils/math';
 import {joinParts} from 'utils/text';
 import {DAY_MS, HOUR_MS, MINUTE_MS, toEpochMs} from 'utils/time';
 import {formatDuration, formatTimeWithDay, type TimeFormat} from 'utils/timeFormat';
@@ -72,7 +73,7 @@ export function isExpiryBeforeEnd(alert: Alert): boolean {
 
 /** Returns the part of the next 24 h in which `alert` is in force. `start` equals `end` when there is none. */
 export function getTimelineSpan(alert: Alert, now: number): TimelineSpan {
-  const getFraction = (time: number): number => Math.min(Math.max((time - now) / TIMELINE_DURATION_MS, 0), 1);
+  const getFraction = (time: number): number => clampValue((time - now) / TIMELINE_DURATION_MS, 0, 1);
   const {startsAt, endsAt} = getTimeRange(alert);
   return {start: getFraction(startsAt), end: isOpenEnded(alert) ? 1 : getFraction(Math.max(startsAt, endsAt))};
 }

@@ -24,7 +24,7 @@ export const severeThunderstormWarning: AlertTemplate = {
     hailThreat: ['RADAR INDICATED'],
     maxHailSize: ['1.75'],
   },
-  describe: context => [
+  createParagraphs: context => [
     ...createWarningPreamble('SVR', 'Severe Thunderstorm Warning', context),
     `* At ${context.onset}, radar showed a severe thunderstorm 14 miles west of ${context.town}, moving east at 35 mph.`,
     'HAZARD...Wind gusts to 70 mph and hail the size of golf balls.',
@@ -45,7 +45,7 @@ export const tornadoWarning: AlertTemplate = {
   polygon: 'wholeCounty',
   endsInHours: 0.5,
   parameters: {tornadoDetection: ['RADAR INDICATED'], maxHailSize: ['1.00']},
-  describe: context => [
+  createParagraphs: context => [
     ...createWarningPreamble('TOR', 'Tornado Warning', context),
     `* At ${context.onset}, radar showed strong rotation in a storm 9 miles southwest of ${context.town}, moving northeast at 30 mph.`,
     'HAZARD...A tornado and hail the size of quarters.',
@@ -60,7 +60,7 @@ export const tornadoWarning: AlertTemplate = {
 export const tornadoEmergency: AlertTemplate = {
   ...tornadoWarning,
   parameters: {tornadoDetection: ['OBSERVED'], tornadoDamageThreat: ['CATASTROPHIC'], maxHailSize: ['2.75']},
-  describe: context => [
+  createParagraphs: context => [
     ...createWarningPreamble('TOR', 'Tornado Warning', context),
     `* At ${context.onset}, a large and violent tornado was on the ground 5 miles southwest of ${context.town}, moving northeast at 30 mph.`,
     `This is a TORNADO EMERGENCY for ${context.town}. Get to shelter immediately.`,
@@ -82,7 +82,7 @@ export const flashFloodWarning: AlertTemplate = {
   polygon: 'countyEdge',
   endsInHours: 3,
   parameters: {flashFloodDetection: ['RADAR INDICATED']},
-  describe: context => [
+  createParagraphs: context => [
     ...createWarningPreamble('FFW', 'Flash Flood Warning', context),
     `* At ${context.onset}, slow storms had dropped 2 to 3 inches of rain near the county line, and another inch may fall.`,
     'HAZARD...Rapid flooding from heavy rain.',
@@ -100,7 +100,7 @@ export const tornadoWatch: AlertTemplate = {
   vtec: 'TO.A',
   zoneType: 'county',
   endsInHours: 8,
-  describe: ({counties, town, end}) =>
+  createParagraphs: ({counties, town, end}) =>
     [
       `A tornado watch is in effect until ${end} for these areas`,
       counties,

@@ -13,7 +13,7 @@ export const windAdvisory: AlertTemplate = {
   vtec: 'WI.Y',
   startsInHours: 2,
   endsInHours: 17,
-  describe: ({counties, onset, end}) =>
+  createParagraphs: ({counties, onset, end}) =>
     createBullets(
       'Southwest wind of 15 to 25 mph, turning west, with gusts to 45 mph.',
       counties,
@@ -31,7 +31,7 @@ export const hydrologicOutlook: AlertTemplate = {
   vtec: null,
   zoneType: 'forecast',
   endsInHours: 23,
-  describe: ({officeId, town}) => [
+  createParagraphs: ({officeId, town}) => [
     `ESF${officeId}`,
     `Repeated storms may bring 1 to 3 inches of rain to the ${town} area over the next two days. The ground is already wet, so most of it will run off.`,
     'Small streams will rise first, and larger rivers could approach flood stage later in the week. Where the heaviest rain will fall is still uncertain.',
@@ -45,7 +45,7 @@ export const winterStormWarning: AlertTemplate = {
   event: 'Winter Storm Warning',
   vtec: 'WS.W',
   endsInHours: 8,
-  describe: ({counties, end}) =>
+  createParagraphs: ({counties, end}) =>
     createBullets(
       'Snow, heavy at times, with another 5 to 8 inches. Gusts near 30 mph will cause drifting.',
       counties,
@@ -61,7 +61,7 @@ export const extremeColdWarning: AlertTemplate = {
   vtec: 'EC.W',
   endsInHours: 44,
   expiresInHours: 12,
-  describe: ({counties, end}) =>
+  createParagraphs: ({counties, end}) =>
     createBullets(
       'Life-threatening cold, with wind chills down to 70 below zero.',
       counties,
@@ -77,7 +77,7 @@ export const extremeHeatWarning: AlertTemplate = {
   vtec: 'XH.W',
   endsInHours: 56,
   expiresInHours: 12,
-  describe: ({counties, end}) =>
+  createParagraphs: ({counties, end}) =>
     createBullets(
       'Dangerous heat, with afternoon temperatures of 115 to 120 and nights above 90.',
       counties,
@@ -96,7 +96,7 @@ export const airQualityAlert: AlertTemplate = {
   vtec: null,
   zoneType: 'forecast',
   endsInHours: 30,
-  describe: ({counties, end}) => [
+  createParagraphs: ({counties, end}) => [
     `State air quality officials have declared an alert for wildfire smoke in ${counties} until ${end}.`,
     'Fine particles have reached unhealthy levels. Keep windows closed and avoid hard exercise outdoors. Children, older adults and people with heart or lung disease should stay inside.',
   ],
@@ -109,7 +109,7 @@ export const redFlagWarning: AlertTemplate = {
   vtec: 'FW.W',
   zoneType: 'fire',
   endsInHours: 9,
-  describe: ({counties, end}) => [
+  createParagraphs: ({counties, end}) => [
     `* AFFECTED AREA...${counties}.`,
     `* TIMING...Until ${end}.`,
     '* WIND...Southwest 15 to 20 mph, gusting to 30 mph.',
@@ -124,7 +124,7 @@ export const denseFogAdvisory: AlertTemplate = {
   event: 'Dense Fog Advisory',
   vtec: 'FG.Y',
   endsInHours: 4,
-  describe: ({counties, end}) =>
+  createParagraphs: ({counties, end}) =>
     createBullets(
       'Thick fog, with visibility near a quarter mile.',
       counties,

@@ -1,0 +1,4 @@
+/** Splits `text` at all whitespace and punctuation. */
+export function getWords(text) {
+  return text.match(/[\p{L}\d]+/gu) ?? [];
+}
