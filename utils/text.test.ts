@@ -1,4 +1,4 @@
-import {formatCount, joinParts, spellOutUnits} from 'utils/text';
+import {formatCount, joinParts, preventUnitBreaks, spellOutUnits} from 'utils/text';
 
 test.each([
   [0, '0 alerts'],
@@ -23,4 +23,8 @@ test.each([
   ['48 hours', '48 hours'],
 ])('spellOutUnits rewrites "%s" as "%s"', (text, expected) => {
   expect(spellOutUnits(text)).toBe(expected);
+});
+
+test('preventUnitBreaks binds a number to its unit only', () => {
+  expect(preventUnitBreaks('Rain from 10 AM')).toBe('Rain from 10\u00A0AM');
 });

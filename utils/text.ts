@@ -12,6 +12,11 @@ export function joinParts(parts: readonly (string | null | undefined | false)[],
   return parts.filter(Boolean).join(separator);
 }
 
+/** Keeps each number on one line with the word that follows it, as in `10 AM` or `0.12 in`. */
+export function preventUnitBreaks(text: string): string {
+  return text.replace(/(\d) (?=[A-Za-z])/g, '$1\u00A0');
+}
+
 const SPOKEN_UNITS: Record<string, [singular: string, plural: string]> = {
   '°': ['degree', 'degrees'],
   '%': ['percent', 'percent'],

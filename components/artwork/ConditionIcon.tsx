@@ -9,7 +9,7 @@ import {Cloud, Crescent, getTransform, type Placement, Sun} from 'components/art
 import {HOT_SUN_COLORS, SUN_COLORS} from 'theme';
 import type {ConditionCode} from 'types/condition';
 
-const CLOUD_COLORS: GradientColors = ['#DDE5F1', '#AEBDD4'];
+const CLOUD_COLORS: GradientColors = ['#D3DDEC', '#A1B2CC'];
 const BACK_CLOUD_COLORS: GradientColors = ['#A9B7CD', '#8797B2'];
 const DARK_CLOUD_COLORS: GradientColors = ['#9AA8C0', '#66758F'];
 

@@ -7,7 +7,7 @@ import {createPulseAnimation, SkyLayer} from 'components/artwork/SkyLayer';
 
 /** A particle pattern repeats at this height, so a layer that has fallen by it looks as it did at the start. */
 const TILE_HEIGHT = 240;
-const TILE_OFFSETS = [0, 1, 2, 3].map(index => index * TILE_HEIGHT);
+const TILE_OFFSETS = [0, 1, 2, 3, 4].map(index => index * TILE_HEIGHT);
 
 /** Returns evenly scattered points from the R2 low-discrepancy sequence. Each value is between 0 and 1. */
 function getScatteredPoints(count: number, firstIndex: number): {x: number; y: number; size: number}[] {

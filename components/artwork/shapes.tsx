@@ -12,7 +12,7 @@ export interface Placement {
   scale?: number;
 }
 
-const MOON_COLORS: GradientColors = ['#FBEBB0', '#E8C457'];
+const MOON_COLORS: GradientColors = ['#F7DF8C', '#DFAE35'];
 const BOLT_COLORS: GradientColors = ['#FFE066', '#FFA216'];
 
 export function getTransform({x, y, scale = 1}: Placement): string {

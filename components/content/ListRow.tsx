@@ -38,11 +38,16 @@ function RowText({title, subtitle, icon, isDestructive}: RowTextProps): ReactNod
   );
 }
 
+interface ControlRowProps extends RowTextProps, PropsWithChildren {
+  /** Keeps a control that does not grow with the text, such as a switch, beside the title at every text size. */
+  keepsInline?: boolean;
+}
+
 /** A row whose `children` are its control or value. */
-export function ControlRow({children, ...textProps}: PropsWithChildren<RowTextProps>): ReactNode {
+export function ControlRow({children, keepsInline, ...textProps}: ControlRowProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (
-    <HorizontalStack gap={8} justify="space-between" wrap={isLargeText} style={styles.row}>
+    <HorizontalStack gap={8} justify="space-between" wrap={isLargeText && !keepsInline} style={styles.row}>
       <RowText {...textProps} />
       {children}
     </HorizontalStack>

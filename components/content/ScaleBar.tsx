@@ -4,30 +4,37 @@ import {StyleSheet, View} from 'react-native';
 import {HorizontalStack} from 'components/core';
 import {useTheme} from 'theme';
 
-const MARKER_SIZE = 14;
+const MARKER_SIZE = 12;
+
+interface ScaleMarkerProps {
+  /** From 0 to 1. */
+  position: number;
+}
+
+/** A dot on its parent, which is a horizontal bar on a card. */
+export function ScaleMarker({position}: ScaleMarkerProps): ReactNode {
+  const {colors} = useTheme();
+  return (
+    <View
+      style={[styles.marker, {left: `${position * 100}%`, backgroundColor: colors.text, borderColor: colors.surface}]}
+    />
+  );
+}
 
 interface ScaleBarProps {
   segmentColors: readonly string[];
-  /** From 0 to 1. Null hides the marker. */
+  /** From 0 to 1. Null dims the scale. */
   position: number | null;
 }
 
 /** Equal colored segments with a marker. It repeats a value that the adjacent text gives. */
 export function ScaleBar({segmentColors, position}: ScaleBarProps): ReactNode {
-  const {colors} = useTheme();
   return (
-    <HorizontalStack aria-hidden gap={2} style={{height: MARKER_SIZE}}>
+    <HorizontalStack aria-hidden gap={2} style={{height: 14, opacity: position === null ? 0.3 : 1}}>
       {segmentColors.map(color => (
         <View key={color} style={[styles.segment, {backgroundColor: color}]} />
       ))}
-      {position !== null && (
-        <View
-          style={[
-            styles.marker,
-            {left: `${position * 100}%`, backgroundColor: colors.text, borderColor: colors.surface},
-          ]}
-        />
-      )}
+      {position !== null && <ScaleMarker position={position} />}
     </HorizontalStack>
   );
 }
@@ -36,10 +43,11 @@ const styles = StyleSheet.create({
   segment: {flex: 1, height: 6, borderRadius: 3},
   marker: {
     position: 'absolute',
+    top: '50%',
     width: MARKER_SIZE,
     height: MARKER_SIZE,
-    marginLeft: -MARKER_SIZE / 2,
+    margin: -MARKER_SIZE / 2,
     borderRadius: MARKER_SIZE / 2,
-    borderWidth: 3,
+    borderWidth: 2,
   },
 });

@@ -25,8 +25,11 @@ export function Sheet({title, onClose, children}: SheetProps): ReactNode {
   return (
     <ModalFrame justify="flex-end" onClose={onClose}>
       <Animated.View style={[styles.sheet, {backgroundColor: colors.surface}, !isMotionReduced && styles.slideIn]}>
-        <HorizontalStack justify="space-between" style={{paddingLeft: 20, paddingRight: 8, paddingTop: 12}}>
-          <Typography role="heading" variant="heading">
+        <HorizontalStack
+          align="flex-start"
+          justify="space-between"
+          style={{paddingLeft: 20, paddingRight: 8, paddingTop: 12}}>
+          <Typography role="heading" variant="heading" style={{paddingVertical: 10}}>
             {title}
           </Typography>
           <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />

@@ -32,7 +32,7 @@ export function AirQualityCard({location}: LocationProps): ReactNode {
   }
 
   const category = getAqiCategory(reading.usAqi);
-  const pm25Text = `PM2.5 ${reading.pm25 === null ? MISSING_VALUE : `${reading.pm25} µg/m³`}`;
+  const pm25Text = `PM2.5: ${reading.pm25 === null ? MISSING_VALUE : `${reading.pm25} µg/m³`}`;
   return (
     <Card gap={6} style={{flexGrow: 1}}>
       <Touchable

@@ -8,7 +8,10 @@ import {useServices} from 'hooks/useRuntime';
 export function AirQualityCredit(): ReactNode {
   const {system} = useServices();
   return (
-    <Touchable role="link" onPress={() => system.openUrl('https://open-meteo.com/')} style={{marginVertical: -10}}>
+    <Touchable
+      role="link"
+      onPress={() => system.openUrl('https://open-meteo.com/')}
+      style={{marginVertical: -8, paddingVertical: 8}}>
       <Typography variant="caption" color="textSecondary">
         US AQI, estimated by{' '}
         <Typography variant="caption" weight="bold" color="primary">

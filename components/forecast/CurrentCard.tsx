@@ -12,7 +12,7 @@ import {useObservation} from 'hooks/useObservation';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 import {useSetting} from 'hooks/useSettings';
 import type {Observation} from 'types/observation';
-import {joinParts, spellOutUnits} from 'utils/text';
+import {joinParts, preventUnitBreaks, spellOutUnits} from 'utils/text';
 import {formatAge} from 'utils/timeFormat';
 import {formatDistance, joinMeasurement} from 'weather/format';
 
@@ -41,7 +41,7 @@ function StationRow({location, observation}: StationRowProps): ReactNode {
       style={{marginTop: -12, marginBottom: -14, paddingVertical: 8}}>
       <HorizontalStack gap={8} justify="space-between">
         <Typography variant="caption" color="textSecondary">
-          {text}
+          {preventUnitBreaks(text)}
         </Typography>
         <Icon name="chevron-forward" size={16} color="textSecondary" />
       </HorizontalStack>

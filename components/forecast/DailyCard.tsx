@@ -8,6 +8,7 @@ import {Divider, HorizontalStack, VerticalStack} from 'components/core';
 import {DAY_ROW_HEIGHT, DayRow} from 'components/forecast/DayRow';
 import {SourceFallback} from 'components/forecast/SourceFallback';
 import type {LocationProps} from 'components/locations/locationProps';
+import {useCurrentConditions} from 'hooks/useCurrentConditions';
 import {useForecastDays} from 'hooks/useForecastDays';
 import {useGridForecast} from 'hooks/useGridForecast';
 import {useRootNavigation} from 'hooks/useRootNavigation';
@@ -38,6 +39,7 @@ export function DailyCard({location}: LocationProps): ReactNode {
   const navigation = useRootNavigation();
   const {days, ...state} = useForecastDays(location);
   const grid = useGridForecast(location);
+  const {conditions} = useCurrentConditions(location);
   const weekRange = getTemperatureRange(days);
   return (
     <Card style={weekRange && {gap: 4, paddingBottom: 4}}>
@@ -49,11 +51,12 @@ export function DailyCard({location}: LocationProps): ReactNode {
           overrideProps={{initialDrawBatchSize: days.length}}
           keyExtractor={day => day.id}
           ItemSeparatorComponent={Divider}
-          renderItem={({item: day}) => (
+          renderItem={({item: day, index}) => (
             <DayRow
               day={day}
               amount={getMainAmount(grid, day.amountWindow)}
               weekRange={weekRange}
+              currentTempF={index === 0 ? conditions?.tempF : undefined}
               onPress={() => navigation.navigate('DayDetail', {locationId: location.id, dayId: day.id})}
             />
           )}

@@ -9,7 +9,7 @@ import {type TemperatureRange, TemperatureRangeBar} from 'components/forecast/Te
 import {Typography} from 'components/text';
 import {useSetting} from 'hooks/useSettings';
 import {useIsLargeText} from 'theme';
-import {joinParts, spellOutUnits} from 'utils/text';
+import {joinParts, preventUnitBreaks, spellOutUnits} from 'utils/text';
 import {type ForecastDay, getTemperatureRange} from 'weather/forecastDays';
 import {describeAmount, formatPercent, formatTemperature} from 'weather/format';
 import type {Amount} from 'weather/precipitationAmounts';
@@ -25,10 +25,12 @@ interface DayRowProps {
   day: ForecastDay;
   amount: Amount | null;
   weekRange: TemperatureRange;
+  /** Set for the first row only. */
+  currentTempF?: number;
   onPress: () => void;
 }
 
-export function DayRow({day, amount, weekRange, onPress}: DayRowProps): ReactNode {
+export function DayRow({day, amount, weekRange, currentTempF, onPress}: DayRowProps): ReactNode {
   const tempUnit = useSetting('tempUnit');
   const isLargeText = useIsLargeText();
   const {width} = useSafeAreaFrame();
@@ -56,14 +58,18 @@ export function DayRow({day, amount, weekRange, onPress}: DayRowProps): ReactNod
               <Typography color="textSecondary" align="right" style={styles.column}>
                 {lowText}
               </Typography>
-              <TemperatureRangeBar range={getTemperatureRange([day]) ?? weekRange} scale={weekRange} />
-              <Typography weight="bold" align="right" style={styles.column}>
+              <TemperatureRangeBar
+                range={getTemperatureRange([day]) ?? weekRange}
+                scale={weekRange}
+                markerF={currentTempF}
+              />
+              <Typography weight="bold" align="center" style={styles.column}>
                 {highText}
               </Typography>
             </HorizontalStack>
           </HorizontalStack>
           <Typography variant="small" color="textSecondary">
-            {description}
+            {preventUnitBreaks(description)}
           </Typography>
         </VerticalStack>
       </HorizontalStack>

@@ -12,7 +12,7 @@ import {useHourlyForecast} from 'hooks/useHourlyForecast';
 import {useNow} from 'hooks/useNow';
 import {useUnits} from 'hooks/useSettings';
 import {useTimeFormat} from 'hooks/useTimeFormat';
-import {spellOutUnits} from 'utils/text';
+import {preventUnitBreaks, spellOutUnits} from 'utils/text';
 import {HOUR_MS} from 'utils/time';
 import {getSummary} from 'weather/summary';
 
@@ -48,7 +48,7 @@ export function HourlyCard({location}: LocationProps): ReactNode {
     <Card>
       {summary ? (
         <Typography variant="small" weight="bold" aria-label={spellOutUnits(summary)}>
-          {summary}
+          {preventUnitBreaks(summary)}
         </Typography>
       ) : (
         <CardTitle icon="time-outline" title={TITLE} />

@@ -13,8 +13,12 @@ export function isNotableChance(precipPct: number | null): boolean {
 }
 
 export function PrecipitationChance({precipPct}: PrecipitationChanceProps): ReactNode {
+  const isNotable = isNotableChance(precipPct);
   return (
-    <Typography variant="caption" weight="bold" color={isNotableChance(precipPct) ? 'primary' : 'textSecondary'}>
+    <Typography
+      variant="caption"
+      weight={isNotable ? 'bold' : 'regular'}
+      color={isNotable ? 'primary' : 'textSecondary'}>
       {formatPercent(precipPct)}
     </Typography>
   );

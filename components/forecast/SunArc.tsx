@@ -2,7 +2,8 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 
-import {Sun} from 'components/artwork/shapes';
+import {GradientPath} from 'components/artwork/GradientPath';
+import {Crescent, Sun} from 'components/artwork/shapes';
 import {SUN_COLORS, useTheme} from 'theme';
 
 const WIDTH = 320;
@@ -37,9 +38,15 @@ export function SunArc({progress}: SunArcProps): ReactNode {
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Path d={`M0 ${HORIZON_Y}H${WIDTH}`} stroke={colors.border} strokeWidth={1.5} />
         <Path d={getArcPath(1)} fill="none" stroke={colors.inactive} strokeWidth={2} strokeDasharray="3 5" />
-        {progress !== null && (
+        {progress === null ? (
+          <Crescent x={WIDTH / 2} y={HORIZON_Y - ARC_HEIGHT / 2 + 2} scale={0.9} />
+        ) : (
           <>
-            <Path d={`${getArcPath(progress)}V${HORIZON_Y}z`} fill={sunColor} opacity={0.14} />
+            <GradientPath
+              d={`${getArcPath(progress)}V${HORIZON_Y}z`}
+              colors={[sunColor, colors.surface]}
+              opacity={0.35}
+            />
             <Path d={getArcPath(progress)} fill="none" stroke={sunColor} strokeWidth={3} strokeLinecap="round" />
             <Circle cx={sun.x} cy={sun.y} r={13} fill={sunColor} opacity={0.18} />
             <Sun scale={0.9} {...sun} />

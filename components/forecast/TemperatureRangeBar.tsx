@@ -2,8 +2,10 @@ import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {ScaleMarker} from 'components/content/ScaleBar';
 import {HorizontalStack} from 'components/core';
 import {getTemperatureGradient, useTheme} from 'theme';
+import {clampValue} from 'utils/math';
 
 const HEIGHT = 6;
 
@@ -16,11 +18,13 @@ interface TemperatureRangeBarProps {
   range: TemperatureRange;
   /** The temperatures at the two ends of the track. */
   scale: TemperatureRange;
+  markerF?: number;
 }
 
 /** A range of one temperature is drawn as a dot. */
-export function TemperatureRangeBar({range, scale}: TemperatureRangeBarProps): ReactNode {
+export function TemperatureRangeBar({range, scale, markerF}: TemperatureRangeBarProps): ReactNode {
   const {colors} = useTheme();
+  const hasMarker = markerF !== undefined && range.minF < range.maxF;
   return (
     <HorizontalStack flex={1} style={{borderRadius: HEIGHT / 2, backgroundColor: colors.track}}>
       <View style={{flexGrow: range.minF - scale.minF}} />
@@ -31,6 +35,11 @@ export function TemperatureRangeBar({range, scale}: TemperatureRangeBarProps): R
         style={{flexGrow: range.maxF - range.minF, width: HEIGHT, height: HEIGHT, borderRadius: HEIGHT / 2}}
       />
       <View style={{flexGrow: scale.maxF - range.maxF}} />
+      {hasMarker && (
+        <ScaleMarker
+          position={(clampValue(markerF, range.minF, range.maxF) - scale.minF) / (scale.maxF - scale.minF)}
+        />
+      )}
     </HorizontalStack>
   );
 }

@@ -7,14 +7,18 @@ import {Typography} from 'components/text';
 import {useCurrentConditions} from 'hooks/useCurrentConditions';
 import {useForecastDays} from 'hooks/useForecastDays';
 import {useSetting} from 'hooks/useSettings';
+import {useIsLargeText} from 'theme';
 import {joinParts, spellOutUnits} from 'utils/text';
 import {formatTemperature} from 'weather/format';
+
+const MIN_SCREEN_WIDTH_FOR_FULL_SIZE = 355;
 
 /** The large temperature and the two lines below it. */
 export function ConditionsText({location}: LocationProps): ReactNode {
   const {conditions, isLoading} = useCurrentConditions(location);
   const [today] = useForecastDays(location).days;
   const tempUnit = useSetting('tempUnit');
+  const isCompact = useIsLargeText(MIN_SCREEN_WIDTH_FOR_FULL_SIZE);
 
   if (isLoading) {
     return (
@@ -47,7 +51,7 @@ export function ConditionsText({location}: LocationProps): ReactNode {
   ]);
   return (
     <VerticalStack accessible aria-label={spellOutUnits(joinParts([temperatureText, skyText, detailText]))} gap={2}>
-      <Typography variant="display" color="onSky">
+      <Typography variant="display" color="onSky" style={isCompact && {fontSize: 80, lineHeight: 92}}>
         {temperatureText}
       </Typography>
       <Typography variant="heading" color="onSky">

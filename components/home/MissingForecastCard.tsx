@@ -28,7 +28,7 @@ export function MissingForecastCard({reason, onRetry}: MissingForecastCardProps)
   return (
     <Card style={{paddingHorizontal: 0, paddingVertical: 0}}>
       <EmptyState illustration={<ConditionIcon condition="ovc" size={ILLUSTRATION_SIZE} />} {...STATES[reason]}>
-        <Button variant="outlined" label="Retry" onPress={onRetry} />
+        <Button label="Retry" onPress={onRetry} />
       </EmptyState>
     </Card>
   );

@@ -11,8 +11,8 @@ import type {LocationProps} from 'components/locations/locationProps';
 import {useCurrentConditions} from 'hooks/useCurrentConditions';
 import {useSky} from 'hooks/useSky';
 
-/** The left margin plus the width of a three-digit temperature. */
-const TEMPERATURE_WIDTH = 210;
+/** The rest of the width holds a three-digit temperature. */
+const SCENE_WIDTH_FRACTION = 0.45;
 const MAX_SCENE_SIZE = 196;
 /** The vertical center of the temperature. */
 const SCENE_CENTER_Y = 54;
@@ -27,7 +27,7 @@ interface SkyHeaderProps extends LocationProps {
 export function SkyHeader({location, topBarHeight, scrollOffset}: SkyHeaderProps): ReactNode {
   const sky = useSky(location);
   const {conditions} = useCurrentConditions(location);
-  const sceneSize = Math.min(useSafeAreaFrame().width - TEMPERATURE_WIDTH, MAX_SCENE_SIZE);
+  const sceneSize = Math.min(useSafeAreaFrame().width * SCENE_WIDTH_FRACTION, MAX_SCENE_SIZE);
   const parallaxFactor = useReducedMotion() ? 0 : PARALLAX_FACTOR;
   const collapseStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), [0, COLLAPSE_OFFSET * 0.8], [1, 0], 'clamp'),

@@ -25,7 +25,7 @@ export function TopBar({location, isOnSky, summary}: TopBarProps): ReactNode {
   const color = isOnSky ? 'onSky' : 'text';
   const subtitle = summary ?? (location && describeArea(location));
   return (
-    <HorizontalStack style={[styles.bar, {paddingTop: insets.top + 8}]}>
+    <HorizontalStack style={[styles.bar, {paddingTop: insets.top + 12}]}>
       {location && (
         <LocationDropdown location={location} style={{flexShrink: 1}}>
           <HorizontalStack gap={6}>
@@ -56,7 +56,8 @@ export function TopBar({location, isOnSky, summary}: TopBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: {paddingLeft: 20, paddingRight: 10, paddingBottom: 8, pointerEvents: 'box-none'},
+  bar: {paddingLeft: 20, paddingRight: 10, paddingBottom: 6, pointerEvents: 'box-none'},
   subtitle: {minHeight: 20, columnGap: 10},
-  settings: {marginLeft: 'auto'},
+  // The button is centered on the title's line.
+  settings: {marginLeft: 'auto', alignSelf: 'flex-start', marginTop: -10},
 });

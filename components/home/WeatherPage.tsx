@@ -17,7 +17,7 @@ import {useSky} from 'hooks/useSky';
 import {CARD_GAP, SCREEN_MARGIN, useTheme} from 'theme';
 
 /** Without the top inset, at a font scale of 1. The measured height replaces it. */
-const ESTIMATED_TOP_BAR_HEIGHT = 60;
+const ESTIMATED_TOP_BAR_HEIGHT = 62;
 
 /** Continues the sky in the area that a pull to refresh reveals. */
 function OverscrollBackground({location}: LocationProps): ReactNode {
@@ -60,11 +60,11 @@ export function WeatherPage({location, isActive}: PageProps): ReactNode {
         }>
         <SkyHeader location={location} topBarHeight={topBarHeight} scrollOffset={scrollOffset} />
         <View style={styles.cards}>
-          <WeatherFreshnessNotice location={location} />
-          <UndeliverableAlertsNotice />
           <CardBoundary title="Alerts">
             <AlertBanner location={location} />
           </CardBoundary>
+          <WeatherFreshnessNotice location={location} />
+          <UndeliverableAlertsNotice />
           {isActive && <WeatherCards location={location} />}
         </View>
       </Animated.ScrollView>

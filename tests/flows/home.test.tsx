@@ -22,7 +22,7 @@ test.each([
   'Visibility, 10 miles',
   'Station: Denver International Airport, 5 miles, 11 minutes ago',
   'Comfortable, feels like 70 degrees, Dew point 50 degrees',
-  'Air quality, US AQI 36, Good, PM2.5 6 micrograms per cubic meter',
+  'Air quality, US AQI 36, Good, PM2.5: 6 micrograms per cubic meter',
   'Sunrise, 5:42 AM',
   'Sunset, 8:12 PM',
   'Day length, 14 hours 30 minutes',

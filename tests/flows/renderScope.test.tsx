@@ -37,5 +37,5 @@ test('the arrival of the air quality renders only its card', async () => {
 
   await advanceTimers(2 * SECOND_MS);
 
-  expect(listRenderedTexts()).toEqual(['Air quality', 'Good', 'PM2.5 6 µg/m³', 'Open-Meteo']);
+  expect(listRenderedTexts()).toEqual(['Air quality', 'Good', 'PM2.5: 6 µg/m³', 'Open-Meteo']);
 });
