@@ -9,7 +9,6 @@ module.exports = {
     }),
     createNodeProject('relay', {
       testMatch: ['<rootDir>/relay/**/*.test.ts', '<rootDir>/tests/relay/**/*.test.ts'],
-      setupFiles: ['<rootDir>/tests/support/relay/polyfillNode20.js'],
     }),
     createPlatformProject('components', 'ios', {
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/native/**/*.test.ts'],

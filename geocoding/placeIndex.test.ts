@@ -5,6 +5,7 @@ import {decodeNameEntry} from 'geocoding/indexFormat';
 import {loadPlaceIndex} from 'geocoding/loadPlaceIndex';
 import {searchPlaces} from 'geocoding/searchPlaces';
 import {findRowsByPrefix} from 'geocoding/sortedTable';
+import {groupByKey} from 'utils/groupByKey';
 
 const index = loadPlaceIndex();
 
@@ -18,7 +19,7 @@ test('the index is printable ASCII', () => {
 
 test('no two places have the same name, state and vicinity', () => {
   const entries = findRowsByPrefix(index.names, '').map(decodeNameEntry);
-  const groups = Map.groupBy(entries, ({name, stateCode, vicinity}) => `${name} ${stateCode} ${vicinity}`);
+  const groups = groupByKey(entries, ({name, stateCode, vicinity}) => `${name} ${stateCode} ${vicinity}`);
   const conflicts = [...groups.values()].filter(group => new Set(group.map(entry => entry.coordinates.lat)).size > 1);
   expect(conflicts).toEqual([]);
 });

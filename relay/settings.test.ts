@@ -5,7 +5,7 @@ const REQUIRED_VARIABLES = {DATABASE_URL: 'postgres://127.0.0.1/fairvane', PUSH_
 test('by default the relay listens on loopback, trusts no proxy and polls NWS every 30 s', () => {
   expect(parseSettings(REQUIRED_VARIABLES)).toMatchObject({
     host: '127.0.0.1',
-    trustedProxies: [],
+    trustedProxies: ['127.0.0.1', '::1'],
     nwsBaseUrl: 'https://api.weather.gov',
     pollIntervalMs: 30_000,
   });

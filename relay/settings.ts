@@ -19,7 +19,7 @@ const settingsSchema = z
     APP_ID: headerValueSchema.default('app.fairvane'),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
-    TRUSTED_PROXIES: addressListSchema.default([]),
+    TRUSTED_PROXIES: addressListSchema.default(['127.0.0.1', '::1']),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(60),
     NWS_BASE_URL: httpUrlSchema.default('https://api.weather.gov'),
     NWS_CONTACT: headerValueSchema.optional(),

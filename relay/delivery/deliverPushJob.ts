@@ -22,6 +22,8 @@ export interface DeliveryContext {
   session: LeaderSession;
   pool: Pool;
   getAlertIndex: () => AlertIndex;
+  /** The platforms that have accepted a push from this leader. */
+  workingPlatforms: Set<PushJob['platform']>;
 }
 
 interface Attempt {
@@ -42,23 +44,24 @@ async function revertRecords(database: Database, job: PushJob): Promise<void> {
   await addSubscriptionChanges(database, job.subscriptionIds);
 }
 
-async function enqueueRetries(database: Database, attempt: Attempt): Promise<void> {
+async function enqueueRetries({pool, workingPlatforms}: DeliveryContext, attempt: Attempt): Promise<void> {
   const {job, recipientCount, failures} = attempt;
   const {alert, record} = attempt.notification;
   const {failureCount} = job;
-  const queueDepth = await getQueueDepth(database);
+  const queueDepth = await getQueueDepth(pool);
   const isWarning = alert.category === 'warning';
-  const entries = planRetries({failures, recipientCount, failureCount, isWarning, queueDepth}).map(
+  const hasPlatformWorked = workingPlatforms.has(job.platform);
+  const entries = planRetries({failures, recipientCount, failureCount, isWarning, queueDepth, hasPlatformWorked}).map(
     ({subscriptionIds, delayMs}) => ({
       job: {...job, subscriptionIds, record, failureCount: failureCount + 1},
       alert,
       delayMs,
     }),
   );
-  await enqueuePushJobs(database, entries);
+  await enqueuePushJobs(pool, entries);
   // A failed retry does not mark the platform, because one token can fail for as long as its alert lasts.
   if (entries.length > 0 && failures.length === recipientCount && failureCount === 0) {
-    await markPlatformFailing(database, job.platform);
+    await markPlatformFailing(pool, job.platform);
   }
 }
 
@@ -67,12 +70,12 @@ function logFailures({job, recipientCount, failures}: Attempt): void {
   logger.warn(`${failures.length} of ${recipientCount} ${job.platform} pushes failed: ${reasons.join('; ')}`);
 }
 
-async function handleFailures({pool, session}: DeliveryContext, attempt: Attempt): Promise<void> {
+async function handleFailures(context: DeliveryContext, attempt: Attempt): Promise<void> {
   logFailures(attempt);
-  await enqueueRetries(pool, attempt);
+  await enqueueRetries(context, attempt);
   const unregisteredIds = getFailedIds(attempt.failures, 'unregistered');
   if (unregisteredIds.length > 0) {
-    await session.runExclusive(database => deleteSubscriptions(database, unregisteredIds));
+    await context.session.runExclusive(database => deleteSubscriptions(database, unregisteredIds));
   }
 }
 
@@ -93,6 +96,7 @@ export async function deliverPushJob(context: DeliveryContext, job: PushJob): Pr
   const content = {...createNotificationContent(notification, Date.now()), collapseId};
   const failures = await sendPushBatch(settings, {platform: job.platform, recipients, content});
   if (failures.length < recipients.length) {
+    context.workingPlatforms.add(job.platform);
     await markPlatformWorking(pool, job.platform);
   }
   if (failures.length > 0) {

@@ -1,4 +1,5 @@
 import {type Alert, alertCategorySchema, alertSeveritySchema} from 'types/alert';
+import {clampValue} from 'utils/math';
 import {HOUR_MS, toEpochMs} from 'utils/time';
 import {getTimeRange} from 'weather/alerts/validity';
 
@@ -15,6 +16,6 @@ export function getDeliveryPriority(alert: Alert): number {
   return (
     alertCategorySchema.options.indexOf(alert.category) * CATEGORY_WEIGHT +
     alertSeveritySchema.options.indexOf(alert.severity) * SEVERITY_WEIGHT +
-    Math.min(Math.max(durationHours, 0), MAX_DURATION_HOURS)
+    clampValue(durationHours, 0, MAX_DURATION_HOURS)
   );
 }

@@ -5,7 +5,15 @@ import {planRetries} from 'relay/delivery/retries';
 /** The subscription ids are the indexes of `kinds`. */
 function planForKinds(kinds, overrides = {}) {
   const failures = kinds.map((kind, index) => ({subscriptionId: String(index), kind, reason: ''}));
-  return planRetries({failures, recipientCount: 500, failureCount: 0, isWarning: true, queueDepth: 1, ...overrides});
+  return planRetries({
+    failures,
+    recipientCount: 500,
+    failureCount: 0,
+    isWarning: true,
+    queueDepth: 1,
+    hasPlatformWorked: true,
+    ...overrides,
+  });
 }
 
 test.each([
@@ -27,6 +35,10 @@ test.each([
   [9, 9, 0],
 ])('%i mismatched tokens of %i give %i retries', (mismatchCount, recipientCount, expectedCount) => {
   expect(planForKinds(Array(mismatchCount).fill('mismatched'), {recipientCount})).toHaveLength(expectedCount);
+});
+
+test('one mismatched token is retried while its platform has accepted no push', () => {
+  expect(planForKinds(['mismatched'], {recipientCount: 1, hasPlatformWorked: false})).toHaveLength(1);
 });
 
 test('a rejected batch is halved and retried at once', () => {

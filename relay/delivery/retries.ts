@@ -21,6 +21,8 @@ interface FailedAttempt {
   failureCount: number;
   isWarning: boolean;
   queueDepth: number;
+  /** Whether the platform has accepted any push from this leader. */
+  hasPlatformWorked: boolean;
 }
 
 interface Retry {
@@ -46,9 +48,11 @@ function planRejectedRetries(attempt: FailedAttempt): Retry[] {
   return [ids.slice(0, middleIndex), ids.slice(middleIndex)].map(subscriptionIds => ({subscriptionIds, delayMs: 0}));
 }
 
-function getMisconfiguredIds({failures, recipientCount}: FailedAttempt): SubscriptionId[] {
+/** Until a platform has accepted a push, a smaller mismatched batch is the only evidence of its configuration. */
+function getMisconfiguredIds({failures, recipientCount, hasPlatformWorked}: FailedAttempt): SubscriptionId[] {
   const ids = getFailedIds(failures, 'mismatched');
-  return ids.length === recipientCount && recipientCount >= MIN_MISCONFIGURED_BATCH_SIZE ? ids : [];
+  const isConclusive = recipientCount >= MIN_MISCONFIGURED_BATCH_SIZE || !hasPlatformWorked;
+  return ids.length === recipientCount && isConclusive ? ids : [];
 }
 
 /** Sets no limit on the attempts: a job is dropped when its alert ends. */

@@ -1,5 +1,6 @@
 import type {Recipient} from 'relay/database/subscriptions';
 import type {Platform} from 'relay/pushToken';
+import {clampValue} from 'utils/math';
 import {DAY_MS, SECOND_MS} from 'utils/time';
 import type {AlertNotificationContent} from 'weather/alerts/notification/content';
 
@@ -31,7 +32,7 @@ function createIosFields(content: AlertNotificationContent, appId: string): obje
 
 /** Has no `topic`, which on Android would broadcast to an FCM topic. */
 function createAndroidFields(content: AlertNotificationContent, now: number): object {
-  const timeToLiveMs = Math.min(Math.max(content.deliveryDeadline - now, 0), MAX_TIME_TO_LIVE_MS);
+  const timeToLiveMs = clampValue(content.deliveryDeadline - now, 0, MAX_TIME_TO_LIVE_MS);
   return {
     android: {
       priority: 'high',

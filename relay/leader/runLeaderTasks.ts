@@ -61,7 +61,7 @@ export async function runLeaderTasks(
   const {getAlertIndex} = poller;
   const fanOut = createFanOut(session, getAlertIndex);
   const pool = createPool(settings.databaseUrl, CONNECTION_COUNT);
-  const workers = startWorkers({settings, session, pool, getAlertIndex});
+  const workers = startWorkers({settings, session, pool, getAlertIndex, workingPlatforms: new Set()});
   try {
     await Promise.all([
       // Covers the stored alerts while a slow first poll is still in progress.

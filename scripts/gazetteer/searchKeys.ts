@@ -2,6 +2,7 @@ import {getSearchKey, splitWords} from 'geocoding/searchKey';
 import {getStateSpellings} from 'geocoding/states';
 import type {PlaceRecord} from 'scripts/gazetteer/placeCatalog';
 import {sortLargestFirst} from 'scripts/gazetteer/population';
+import {groupByKey} from 'utils/groupByKey';
 
 /** Only a city of this size gets more keys than its names, to keep the index small. */
 const EXTRA_KEYS_MIN_POPULATION = 10_000;
@@ -25,7 +26,7 @@ function getSuffixKeys(name: string): string[] {
 
 /** Returns the cities that a query for their state's name finds. */
 export function getLargestCitiesOfStates(places: readonly PlaceRecord[]): Set<PlaceRecord> {
-  const stateGroups = [...Map.groupBy(sortLargestFirst(places), place => place.stateCode).values()];
+  const stateGroups = [...groupByKey(sortLargestFirst(places), place => place.stateCode).values()];
   return new Set(stateGroups.flatMap(group => group.slice(0, CITY_COUNT_PER_STATE)));
 }
 

@@ -1,6 +1,7 @@
 import {findNearest, getNameId, type PlaceRecord} from 'scripts/gazetteer/placeCatalog';
 import {getRankingPopulation, sortLargestFirst} from 'scripts/gazetteer/population';
 import type {PostalCode} from 'scripts/gazetteer/postalCodes';
+import {groupByKey} from 'utils/groupByKey';
 
 /** Alaska has no counties, and the sources disagree on those of Connecticut. */
 const STATE_CODES_WITHOUT_COUNTIES = ['AK', 'CT'];
@@ -41,7 +42,7 @@ export function getVicinities(
 ): Map<PlaceRecord, string> {
   const countyNames = getCountyNames(postalCodes);
   const referenceCities = places.filter(isReferenceCity);
-  const homonymGroups = [...Map.groupBy(places, getNameId).values()].filter(group => group.length > 1);
+  const homonymGroups = [...groupByKey(places, getNameId).values()].filter(group => group.length > 1);
 
   const vicinities = new Map<PlaceRecord, string>();
   for (const group of homonymGroups.map(getAmbiguousPlaces)) {

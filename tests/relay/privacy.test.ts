@@ -4,7 +4,7 @@ import {startDatabaseProxy} from 'tests/support/relay/databaseFaults';
 import {createTornadoWarning} from 'tests/support/relay/features';
 import {isolateTest, setUpSharedRelay} from 'tests/support/relay/harness';
 
-const harness = setUpSharedRelay({TRUSTED_PROXIES: '127.0.0.1', PUSH_SERVER_TOKEN: 'secret-bearer'});
+const harness = setUpSharedRelay({PUSH_SERVER_TOKEN: 'secret-bearer'});
 
 test('no failure logs a token or a client address', async () => {
   const headers = {'X-Forwarded-For': '192.0.2.77'};

@@ -1,4 +1,5 @@
 import type {Alert} from 'types/alert';
+import {groupByKey} from 'utils/groupByKey';
 import {toEpochMs} from 'utils/time';
 import {getEventKey} from 'weather/alerts/eventKey';
 import {getTimeRange, hasTimeOverlap, isCancellation} from 'weather/alerts/validity';
@@ -69,7 +70,7 @@ export function collapseAlerts(
   const messagesById = new Map(alerts.map(alert => [alert.id, createMessage(alert, getZoneKeys(alert))]));
   const messages = [...messagesById.values()];
   markReferencedMessages(messagesById);
-  Map.groupBy(messages, ({alert}) => getEventKey(alert)).forEach(markEarlierMessages);
+  groupByKey(messages, ({alert}) => getEventKey(alert)).forEach(markEarlierMessages);
   return messages
     .map(({alert, zoneKeys, supersededZoneKeys}) => ({
       alert,

@@ -1,3 +1,4 @@
+import {groupByKey} from 'utils/groupByKey';
 import {HOUR_MS, MINUTE_MS} from 'utils/time';
 import type {ImageArea} from 'weather/radar/imageArea';
 
@@ -39,7 +40,7 @@ export function selectFrameTimes(listedTimes: number[], now: number): number[] {
   const newestTime = Math.max(...listedTimes);
   // The device's clock can be behind the server's.
   const endTime = Math.max(now, newestTime);
-  return [...Map.groupBy(listedTimes, getNearestMark)]
+  return [...groupByKey(listedTimes, getNearestMark)]
     .map(([mark, times]) => (times.includes(newestTime) ? newestTime : findNearestTime(times, mark)))
     .filter(time => isInLoop(time, endTime))
     .sort((first, second) => second - first);

@@ -8,7 +8,6 @@ import {parsePushData} from 'weather/alerts/notification/pushData';
 import {getLocationZoneKeys} from 'weather/alerts/warnedArea';
 
 const TEST_SETTINGS = {APP_ID: 'app.fairvane', POLL_INTERVAL_SECONDS: '0.02', RATE_LIMIT_PER_MINUTE: '100000'};
-const PRELOAD_PATHS = ['./tests/support/relay/polyfillNode20.js'];
 
 export const UNAVAILABLE_RESPONSE = {status: 503, body: '{}'};
 
@@ -37,7 +36,7 @@ function createHarness() {
     pushes: [],
 
     async startRelay(settings = {}) {
-      harness.relay = await harness.environment.startRelay({...TEST_SETTINGS, ...settings}, PRELOAD_PATHS);
+      harness.relay = await harness.environment.startRelay({...TEST_SETTINGS, ...settings});
       return harness.relay;
     },
 
