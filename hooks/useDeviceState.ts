@@ -1,5 +1,4 @@
-import {useEffect, useSyncExternalStore} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {useSyncExternalStore} from 'react';
 
 import {useServices} from 'hooks/useRuntime';
 
@@ -11,14 +10,4 @@ export function useIsOnline(): boolean {
 export function useIsForeground(): boolean {
   const {lifecycle} = useServices();
   return useSyncExternalStore(lifecycle.subscribe, lifecycle.isForeground);
-}
-
-/** Tells screen readers when the connection is lost. Call it once. */
-export function useOfflineAnnouncement(): void {
-  const isOnline = useIsOnline();
-  useEffect(() => {
-    if (!isOnline) {
-      AccessibilityInfo.announceForAccessibility('You’re offline. Weather and alerts may be out of date.');
-    }
-  }, [isOnline]);
 }

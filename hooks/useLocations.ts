@@ -23,6 +23,11 @@ export function useSelectableLocations(): SavedLocation[] {
   return useMemo(() => locations.filter(({isCurrent}) => hasPermission || !isCurrent), [locations, hasPermission]);
 }
 
+/** Returns undefined once the location has been deleted or has lost its permission. */
+export function useSelectableLocation(locationId: string): SavedLocation | undefined {
+  return useSelectableLocations().find(({id}) => id === locationId);
+}
+
 /** Returns the location that Home, Radar and Alerts show, or undefined when there is none to show. */
 export function useSelectedLocation(): SavedLocation | undefined {
   const locations = useSelectableLocations();

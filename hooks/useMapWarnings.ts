@@ -40,7 +40,11 @@ export function useMapWarnings(location: SavedLocation, isActive: boolean): MapW
 
   // Also runs when the minute changes and after a reconnection.
   useEffect(() => {
-    void (isActive ? refetch({cancelRefetch: false}) : queryClient.cancelQueries({queryKey: QUERY_KEY}));
+    if (isActive) {
+      void refetch({cancelRefetch: false});
+    } else {
+      void queryClient.cancelQueries({queryKey: QUERY_KEY});
+    }
   }, [isActive, refetch, queryClient, now, isOnline]);
 
   const alerts = useMemo(

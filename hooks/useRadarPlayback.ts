@@ -16,6 +16,7 @@ interface RadarPlayback {
   seekToFrame: (index: number) => void;
 }
 
+/** An `index` at or beyond the newest frame stores null, so that the selection follows newer frames. */
 function selectFrame(radar: Radar, index: number): void {
   const olderFrames = radar.frames.getState().slice(0, -1);
   radar.selectedTime.setState(olderFrames[Math.max(index, 0)]?.time ?? null);

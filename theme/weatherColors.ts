@@ -6,12 +6,25 @@ export interface ColorPair {
 }
 
 export const ALERT_COLORS: Record<AlertCategory | 'emergency', ColorPair> = {
-  emergency: {background: '#6E0F4B', foreground: '#FFFFFF'},
+  emergency: {background: '#D01884', foreground: '#FFFFFF'},
   warning: {background: '#C9302B', foreground: '#FFFFFF'},
   watch: {background: '#FFB020', foreground: '#262626'},
   advisory: {background: '#FFE58F', foreground: '#262626'},
   outlook: {background: '#C9D6E8', foreground: '#142D56'},
   other: {background: '#C9D6E8', foreground: '#142D56'},
+};
+
+/** The call to action below the header of an emergency. */
+export const EMERGENCY_MESSAGE_COLORS: ColorPair = {background: '#6E0F4B', foreground: '#FFFFFF'};
+
+/** The pale categories have a darker shade here, because a thin bar in their own color is invisible on its track. */
+export const ALERT_TIMELINE_COLORS: Record<keyof typeof ALERT_COLORS, string> = {
+  emergency: ALERT_COLORS.emergency.background,
+  warning: ALERT_COLORS.warning.background,
+  watch: ALERT_COLORS.watch.background,
+  advisory: '#A67C00',
+  outlook: '#6B82A6',
+  other: '#6B82A6',
 };
 
 /** The EPA colors, from Good to Hazardous. */

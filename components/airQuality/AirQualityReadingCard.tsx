@@ -36,7 +36,7 @@ export function AirQualityReadingCard({location, reading}: AirQualityReadingCard
           value={mainPollutant ? POLLUTANT_NAMES[mainPollutant] : MISSING_VALUE}
           style={{flexShrink: 1}}
         />
-        <Reading label="PM2.5" {...(pm25 === null ? {value: MISSING_VALUE} : {value: String(pm25), unit: 'µg/m³'})} />
+        <Reading label="PM2.5" value={String(pm25 ?? MISSING_VALUE)} unit={pm25 === null ? undefined : 'µg/m³'} />
       </HorizontalStack>
       <AirQualityCredit />
     </Card>

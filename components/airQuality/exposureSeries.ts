@@ -39,11 +39,13 @@ export const UV_INDEX: ExposureIndex = {
 /** Returns null when none of `hours` has a value of `exposureIndex`. */
 export function createExposureSeries(exposureIndex: ExposureIndex, hours: AirQuality['hourly']): ChartSeries | null {
   const {name, valueKey, getCategory, barColors, minTickStep} = exposureIndex;
-  const points = hours.flatMap(({time, [valueKey]: value}) =>
-    value === null
-      ? []
-      : {time: toEpochMs(time), value, text: joinParts([String(Math.round(value)), getCategory(value).label])},
-  );
+  const points = hours.flatMap(hour => {
+    const value = hour[valueKey];
+    if (value === null) {
+      return [];
+    }
+    return {time: toEpochMs(hour.time), value, text: joinParts([String(Math.round(value)), getCategory(value).label])};
+  });
   if (points.length === 0) {
     return null;
   }

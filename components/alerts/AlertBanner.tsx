@@ -2,7 +2,7 @@ import {type ReactNode, useEffect, useState} from 'react';
 
 import {SecondaryAlertRows} from 'components/alerts/SecondaryAlertRows';
 import {TopAlertButton} from 'components/alerts/TopAlertButton';
-import {UnavailableCheckNotice} from 'components/alerts/UnavailableCheckNotice';
+import {describeUnavailableCheck, UnavailableCheckNotice} from 'components/alerts/UnavailableCheckNotice';
 import {Notice} from 'components/content/Notice';
 import type {LocationProps} from 'components/locations/locationProps';
 import {useAlerts} from 'hooks/useAlerts';
@@ -23,11 +23,17 @@ function SlowCheckNotice(): ReactNode {
 /** The alerts on Home. It stays empty only when a check has found none. */
 export function AlertBanner({location}: LocationProps): ReactNode {
   const alerts = useAlerts(location);
+  const hasVisibleAlert = alerts.active.length > 0;
   return (
     <>
       <TopAlertButton location={location} alerts={alerts} />
       {alerts.status === 'loading' && <SlowCheckNotice />}
-      <UnavailableCheckNotice location={location} alerts={alerts} hasVisibleAlert={alerts.active.length > 0} />
+      {alerts.status === 'offline' ? (
+        // One line is enough, because the offline bar follows with the time of the last update.
+        <Notice tone="danger" icon="alert-circle-outline" message={describeUnavailableCheck({hasVisibleAlert})} />
+      ) : (
+        <UnavailableCheckNotice location={location} alerts={alerts} hasVisibleAlert={hasVisibleAlert} />
+      )}
       <SecondaryAlertRows location={location} alerts={alerts} />
     </>
   );

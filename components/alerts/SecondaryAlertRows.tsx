@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 
+import {CompactAlertRow} from 'components/alerts/CompactAlertRow';
 import type {LocationAlertsProps} from 'components/alerts/locationAlertsProps';
-import {ButtonRow, RowGroup} from 'components/content/ListRow';
+import {RowGroup} from 'components/content/ListRow';
 import {useShowAlertDetail, useShowAlertList} from 'hooks/useAlertNavigation';
 import {joinParts} from 'utils/text';
 import {getAlertTitle} from 'weather/alerts/text/labels';
@@ -20,17 +21,17 @@ export function SecondaryAlertRows({location, alerts: {lastKnown, elsewhere}}: L
   return (
     <RowGroup>
       {lastKnown.map(alert => (
-        <ButtonRow
+        <CompactAlertRow
           key={alert.id}
-          icon="time-outline"
+          alert={alert}
           title={getAlertTitle(alert)}
           subtitle="Last known · may still be in effect"
           onPress={() => showAlertDetail(alert)}
         />
       ))}
       {topWarning && (
-        <ButtonRow
-          icon="warning-outline"
+        <CompactAlertRow
+          alert={topWarning}
           title={joinParts([getAlertTitle(topWarning), otherWarningCount > 0 && `and ${otherWarningCount} more`], ' ')}
           subtitle="Elsewhere in the county"
           onPress={otherWarningCount > 0 ? showAlertList : () => showAlertDetail(topWarning)}

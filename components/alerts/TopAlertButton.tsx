@@ -36,7 +36,6 @@ export function TopAlertButton({location, alerts: {active}}: LocationAlertsProps
       <HorizontalStack gap={12}>
         {!isLargeText && <Icon name={icon} size={24} style={{color}} />}
         <VerticalStack flex={1} gap={2}>
-          {isLargeText && <Icon name={icon} size={32} style={{color}} />}
           <Typography variant={isEmergency(alert) ? 'heading' : 'body'} weight="black" style={{color}}>
             {title}
           </Typography>

@@ -11,6 +11,10 @@ interface UnavailableCheckNoticeProps extends LocationAlertsProps {
   hasVisibleAlert: boolean;
 }
 
+export function describeUnavailableCheck({hasVisibleAlert}: {hasVisibleAlert: boolean}): string {
+  return hasVisibleAlert ? 'Alert updates unavailable' : 'Alerts unavailable';
+}
+
 /** Says that alerts cannot be checked, and when they last were. Renders nothing while they can be. */
 export function UnavailableCheckNotice({location, alerts, hasVisibleAlert}: UnavailableCheckNoticeProps): ReactNode {
   const {isRefreshing, refresh} = useAlertsRefresh(location);
@@ -18,13 +22,12 @@ export function UnavailableCheckNotice({location, alerts, hasVisibleAlert}: Unav
   if (!isCheckUnavailable(alerts)) {
     return null;
   }
-  const subject = hasVisibleAlert ? 'Alert updates' : 'Alerts';
   return (
     <Notice
       tone="danger"
       icon={alerts.status === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      message={joinParts([`${subject} unavailable`, lastCheckText], '\n')}
-      action={{label: isRefreshing ? 'Checking…' : 'Check now', onPress: refresh}}
+      message={joinParts([describeUnavailableCheck({hasVisibleAlert}), lastCheckText], '\n')}
+      action={{label: isRefreshing ? 'Checking…' : 'Retry', onPress: refresh}}
     />
   );
 }

@@ -23,17 +23,19 @@ interface BriefingCardProps {
 }
 
 /** A tap on it edits too. Screen readers read it as text, because the card already has that button. */
-function NextText({briefing, location, onEdit}: BriefingCardProps & LocationProps): ReactNode {
+function CardPreview({briefing, location, onEdit}: BriefingCardProps & LocationProps): ReactNode {
   const {colors} = useTheme();
   const preview = useBriefingPreview(briefing, location);
+  // The notification's own fallback asks the user to open the app.
+  const body = preview.forecastPeriod ? preview.body : 'Forecast not loaded yet';
   return (
     <Touchable
       accessible={false}
       focusable={false}
       role="none"
       onPress={onEdit}
-      style={[styles.nextText, {backgroundColor: colors.background}]}>
-      <PreviewBody preview={preview} iconSize={28} />
+      style={[styles.preview, {backgroundColor: colors.background}]}>
+      <PreviewBody preview={{...preview, body}} iconSize={28} />
     </Touchable>
   );
 }
@@ -53,7 +55,7 @@ export function BriefingCard({briefing, onEdit}: BriefingCardProps): ReactNode {
         <Touchable aria-label={`Edit ${label}`} onPress={onEdit} style={{flex: 1}}>
           <TimeOfDayText text={timeText} color={briefing.enabled ? 'text' : 'textSecondary'} />
           <Typography variant="small" color="textSecondary">
-            {location.name} · {periodLabel}
+            Every day · {location.name} · {periodLabel}
           </Typography>
         </Touchable>
         <Toggle
@@ -62,11 +64,11 @@ export function BriefingCard({briefing, onEdit}: BriefingCardProps): ReactNode {
           onChange={enabled => saveBriefing(briefing.id, {...briefing, enabled})}
         />
       </HorizontalStack>
-      {briefing.enabled && <NextText briefing={briefing} location={location} onEdit={onEdit} />}
+      {briefing.enabled && <CardPreview briefing={briefing} location={location} onEdit={onEdit} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  nextText: {borderRadius: BUTTON_RADIUS, paddingHorizontal: 12, paddingVertical: 8},
+  preview: {borderRadius: BUTTON_RADIUS, paddingHorizontal: 12, paddingVertical: 8},
 });

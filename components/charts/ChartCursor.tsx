@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {BAR_RADIUS, getBarRectangle} from 'components/charts/BarPlot';
 import type {PlotProps} from 'components/charts/ChartAxes';
 import type {ChartPoint} from 'components/charts/chartSeries';
 import {Typography} from 'components/text';
@@ -32,25 +33,42 @@ export function ChartReadout({text, centerX, containerWidth}: ChartReadoutProps)
   );
 }
 
+interface MarkerProps extends PlotProps {
+  time: number;
+  value: number;
+}
+
+function LineMarker({series, scale, time, value}: MarkerProps): ReactNode {
+  const {colors} = useTheme();
+  const position = {left: scale.getX(time), top: scale.getY(value)};
+  return (
+    <View
+      style={[styles.lineMarker, position, {backgroundColor: colors.surface, borderColor: series.getColor(value)}]}
+    />
+  );
+}
+
+/** Tints the selected bar with the text color. It is an overlay, so that a drag does not draw the plot again. */
+function BarMarker({scale, time, value}: MarkerProps): ReactNode {
+  const {colors} = useTheme();
+  const {x, y, width, height} = getBarRectangle(scale, time, value);
+  return <View style={[styles.barMarker, {left: x, top: y, width, height, backgroundColor: colors.text}]} />;
+}
+
 interface ChartCursorProps extends PlotProps {
   point: ChartPoint;
 }
 
-/** A rule from the read-out to the bottom of the plot area, with a marker at the value of `point`. */
+/** A vertical rule below the read-out, with a marker at the value of `point`. */
 export function ChartCursor({series, scale, point: {time, value}}: ChartCursorProps): ReactNode {
   const {colors} = useTheme();
-  const left = scale.getX(time);
+  const hasBar = series.shape === 'bars' && value !== null;
+  const Marker = hasBar ? BarMarker : LineMarker;
+  const bottom = hasBar ? getBarRectangle(scale, time, value).height : 0;
   return (
     <>
-      <View style={[styles.rule, {left, backgroundColor: colors.textSecondary}]} />
-      {value !== null && (
-        <View
-          style={[
-            styles.marker,
-            {left, top: scale.getY(value), backgroundColor: colors.surface, borderColor: series.getColor(value)},
-          ]}
-        />
-      )}
+      <View style={[styles.rule, {left: scale.getX(time), bottom, backgroundColor: colors.textSecondary}]} />
+      {value !== null && <Marker series={series} scale={scale} time={time} value={value} />}
     </>
   );
 }
@@ -58,8 +76,9 @@ export function ChartCursor({series, scale, point: {time, value}}: ChartCursorPr
 const styles = StyleSheet.create({
   readout: {alignItems: 'center', maxWidth: '100%', marginBottom: READOUT_GAP},
   capsule: {borderRadius: 13, paddingHorizontal: 10, paddingVertical: 5, maxWidth: '100%'},
-  rule: {position: 'absolute', top: -READOUT_GAP, bottom: 0, width: 1, marginLeft: -0.5, opacity: 0.6},
-  marker: {
+  rule: {position: 'absolute', top: -READOUT_GAP, width: 1, marginLeft: -0.5, opacity: 0.6},
+  barMarker: {position: 'absolute', borderRadius: BAR_RADIUS, opacity: 0.45},
+  lineMarker: {
     position: 'absolute',
     width: MARKER_SIZE,
     height: MARKER_SIZE,

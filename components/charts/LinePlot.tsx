@@ -46,9 +46,10 @@ interface CurveProps extends PlotProps, Pick<LineChartPropsType, 'areaChart' | '
 function Curve({series, scale, valueKey, ...lineProps}: CurveProps): ReactNode {
   const lineGradientId = useId();
   const areaGradientId = useId();
-  const points = series.points.flatMap(({time, [valueKey]: value = null}) =>
-    value === null ? [] : {value, x: scale.getX(time)},
-  );
+  const points = series.points.flatMap(point => {
+    const value = point[valueKey];
+    return typeof value === 'number' ? {value, x: scale.getX(point.time)} : [];
+  });
   if (points.length < 2) {
     return null;
   }

@@ -27,6 +27,14 @@ const QUANTITY_SEGMENTS = QUANTITIES.map(quantity => ({value: quantity, label: q
 const QUANTITY_PLOT_HEIGHT = 140;
 const PRECIPITATION_PLOT_HEIGHT = 64;
 
+/** Returns the line that replaces the plot when every chance is missing or every chance is zero, else null. */
+function describeEmptyPrecipitation(hours: HourlyPoint[]): string | null {
+  if (hours.every(({precipPct}) => precipPct === null)) {
+    return 'Not forecast by the hour for this day.';
+  }
+  return hours.every(({precipPct}) => precipPct === 0) ? '0% for every hour shown.' : null;
+}
+
 function PrecipitationTitle(): ReactNode {
   return (
     <>
@@ -70,7 +78,8 @@ export function DayCharts({location, hours}: DayChartsProps): ReactNode {
     series.points.find(({time}) => time === now) ??
     findHighestPoint(series);
   const chartProps = {timeFormat, selectedTime: selectedPoint.time, onSelect: setTouchedTime};
-  const hasGusts = series.points.some(({secondaryValue = null}) => secondaryValue !== null);
+  const hasGusts = series.points.some(({secondaryValue}) => typeof secondaryValue === 'number');
+  const emptyPrecipitationText = describeEmptyPrecipitation(hours);
   return (
     <>
       <VerticalStack gap={8} style={{marginTop: -4}}>
@@ -85,10 +94,10 @@ export function DayCharts({location, hours}: DayChartsProps): ReactNode {
         <QuantityLegend quantity={quantity} hasGusts={hasGusts} />
       </VerticalStack>
       <PrecipitationTitle />
-      {hours.some(hour => hour.precipPct !== null) ? (
+      {emptyPrecipitationText === null ? (
         <HourlyChart series={precipitationSeries} plotHeight={PRECIPITATION_PLOT_HEIGHT} {...chartProps} />
       ) : (
-        <Typography color="textSecondary">Not forecast by the hour for this day.</Typography>
+        <Typography color="textSecondary">{emptyPrecipitationText}</Typography>
       )}
     </>
   );

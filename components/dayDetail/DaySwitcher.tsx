@@ -7,7 +7,7 @@ import {Icon, Touchable} from 'components/core';
 import {formatDayTitle} from 'components/dayDetail/dayTitle';
 import {Typography} from 'components/text';
 import {useServices} from 'hooks/useRuntime';
-import {BUTTON_RADIUS, SCREEN_MARGIN, useTheme} from 'theme';
+import {BUTTON_RADIUS, MIN_TOUCH_SIZE, SCREEN_MARGIN, useIsLargeText, useTheme} from 'theme';
 import {formatLocalDate} from 'utils/timeFormat';
 import type {ForecastDay} from 'weather/forecastDays';
 
@@ -19,6 +19,7 @@ interface DayTabProps {
 
 function DayTab({day, isSelected, onPress}: DayTabProps): ReactNode {
   const {colors} = useTheme();
+  const hasShortLabel = !useIsLargeText() && !day.isOvernight;
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
@@ -26,7 +27,7 @@ function DayTab({day, isSelected, onPress}: DayTabProps): ReactNode {
       aria-label={formatDayTitle(day)}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.tab, isSelected && {backgroundColor: colors.primary}]}>
+      style={[styles.tab, hasShortLabel && styles.equalWidthTab, isSelected && {backgroundColor: colors.primary}]}>
       <Typography variant="caption" color={isSelected ? 'onPrimary' : 'textSecondary'}>
         {day.isOvernight ? day.name : formatLocalDate(day.localDate, 'EEE')}
       </Typography>
@@ -85,5 +86,6 @@ const styles = StyleSheet.create({
   switcher: {flexGrow: 0, flexShrink: 0},
   content: {flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4},
   tab: {flexGrow: 1, alignItems: 'center', paddingHorizontal: 8, paddingVertical: 6, borderRadius: BUTTON_RADIUS},
+  equalWidthTab: {width: MIN_TOUCH_SIZE, paddingHorizontal: 0},
   moon: {paddingVertical: 3},
 });

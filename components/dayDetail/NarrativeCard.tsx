@@ -1,11 +1,13 @@
 import type {ReactNode} from 'react';
 
 import {ConditionIcon} from 'components/artwork/ConditionIcon';
-import {Card} from 'components/content/Card';
+import {Card, CardTitle} from 'components/content/Card';
 import {DividedRows} from 'components/content/ListRow';
 import {HorizontalStack, VerticalStack} from 'components/core';
 import type {DayProps} from 'components/dayDetail/dayProps';
+import {getLocationIcon} from 'components/locations/locationIcon';
 import type {LocationProps} from 'components/locations/locationProps';
+import {describeArea} from 'components/locations/locationText';
 import {Typography} from 'components/text';
 import {useNarrative} from 'hooks/useNarrative';
 import {useSetting} from 'hooks/useSettings';
@@ -58,7 +60,8 @@ function PeriodNarrative({location, title, period}: PeriodNarrativeProps): React
 
 export function NarrativeCard({location, day}: DayProps): ReactNode {
   return (
-    <Card style={{paddingTop: 12}}>
+    <Card>
+      <CardTitle icon={getLocationIcon(location)} title={describeArea(location) ?? location.name} />
       <DividedRows>
         {day.dayPeriod && <PeriodNarrative location={location} title={day.dayTitle} period={day.dayPeriod} />}
         {day.nightPeriod && <PeriodNarrative location={location} title={day.nightTitle} period={day.nightPeriod} />}

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {DetailScrollView} from 'components/content/Screen';
 import {LocationProblemState} from 'components/locations/LocationProblemState';
 import {useLocationProblem} from 'hooks/useLocationProblem';
-import {useSelectableLocations} from 'hooks/useLocations';
+import {useSelectableLocation} from 'hooks/useLocations';
 import type {SavedLocation} from 'types/location';
 
 interface LocationGuardProps {
@@ -13,7 +13,7 @@ interface LocationGuardProps {
 
 /** Renders `children` while the location can show weather. It can lose its permission or coverage at any time. */
 export function LocationGuard({locationId, children}: LocationGuardProps): ReactNode {
-  const location = useSelectableLocations().find(({id}) => id === locationId);
+  const location = useSelectableLocation(locationId);
   const problem = useLocationProblem(location);
   if (problem) {
     return (

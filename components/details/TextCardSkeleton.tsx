@@ -8,7 +8,7 @@ interface TextCardSkeletonProps {
   lineCount: number;
 }
 
-/** Stands for a card with a title and a paragraph. */
+/** The placeholder of a card with a title and a paragraph. */
 export function TextCardSkeleton({label, lineCount}: TextCardSkeletonProps): ReactNode {
   return (
     <Card>

@@ -18,7 +18,7 @@ export function ToggleField<Values extends FieldValues>({
 }: ToggleFieldProps<Values>): ReactNode {
   const {value, onChange} = useController({control, name}).field;
   return (
-    <ControlRow icon={icon} title={label}>
+    <ControlRow keepsInline icon={icon} title={label}>
       <Toggle label={label} value={value} onChange={onChange} />
     </ControlRow>
   );

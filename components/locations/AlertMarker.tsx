@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {getAlertAppearance} from 'components/alerts/alertAppearance';
 import {Chip} from 'components/content/Chip';
@@ -16,7 +17,7 @@ const MIN_HEIGHT = 24;
 /** Returns null when the active alerts need no remark. */
 function describeCheck(alerts: AlertsResult): string | null {
   if (isCheckUnavailable(alerts)) {
-    return 'Alerts unavailable';
+    return alerts.active.length > 0 ? 'May be out of date' : 'Alerts unavailable';
   }
   if (alerts.active.length > 0) {
     return null;
@@ -51,7 +52,12 @@ export function AlertMarker({alerts}: AlertMarkerProps): ReactNode {
   const checkText = describeCheck(alerts);
   return (
     <HorizontalStack wrap gap={6} style={{minHeight: MIN_HEIGHT}}>
-      {appearance && <Chip icon={appearance.icon} label={describeActiveAlerts(alerts)} colors={appearance} />}
+      {appearance && (
+        <View style={styles.chip}>
+          <Chip icon={appearance.icon} label={describeActiveAlerts(alerts)} colors={appearance} />
+          <View style={[StyleSheet.absoluteFill, styles.chipBorder, {borderColor: colors.onSky}]} />
+        </View>
+      )}
       {checkText !== null &&
         (isCheckUnavailable(alerts) ? (
           <Chip icon="help-circle" label={checkText} colors={{background: colors.scrim, foreground: colors.onSky}} />
@@ -63,3 +69,8 @@ export function AlertMarker({alerts}: AlertMarkerProps): ReactNode {
     </HorizontalStack>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: {maxWidth: '100%'},
+  chipBorder: {borderWidth: 1, borderRadius: 16},
+});

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 
 import {Touchable, type TouchableProps} from 'components/core';
 import type {LocationProps} from 'components/locations/locationProps';
-import {useMoveActions} from 'hooks/useLocationActions';
+import {useMoveActions} from 'hooks/useMoveActions';
 import {useShowLocation} from 'hooks/useShowLocation';
 
 /** The upper part of a card. It opens Home and offers screen readers the actions that reorder the list. */

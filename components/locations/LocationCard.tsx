@@ -5,16 +5,15 @@ import Sortable from 'react-native-sortables';
 import {Card} from 'components/content/Card';
 import {CardBoundary} from 'components/content/CardBoundary';
 import {IconButton} from 'components/content/IconButton';
-import {Notice} from 'components/content/Notice';
 import {Toggle} from 'components/content/Toggle';
 import {HorizontalStack, Icon} from 'components/core';
 import {LocationProblemSummary} from 'components/locations/LocationProblemSummary';
 import type {LocationProps} from 'components/locations/locationProps';
 import {LocationWeather} from 'components/locations/LocationWeather';
+import {BlockedAlertsNotice} from 'components/monitoring/BlockedAlertsNotice';
 import {Typography} from 'components/text';
 import {useLocationProblem} from 'hooks/useLocationProblem';
 import {useMonitoring} from 'hooks/useMonitoring';
-import {useUnblockNotificationsAction} from 'hooks/useNotificationPermissions';
 import {useHasPositionPermission} from 'hooks/usePosition';
 import {CARD_PADDING, MIN_TOUCH_SIZE} from 'theme';
 
@@ -30,22 +29,6 @@ function MonitoringToggle({location}: LocationProps): ReactNode {
   );
 }
 
-function BlockedAlertsNotice({location}: LocationProps): ReactNode {
-  const unblockAction = useUnblockNotificationsAction();
-  return (
-    useMonitoring(location).isBlocked && (
-      <View style={styles.notice}>
-        <Notice
-          tone="danger"
-          icon="notifications-off-outline"
-          message="Alerts cannot be delivered while notifications are off."
-          action={unblockAction}
-        />
-      </View>
-    )
-  );
-}
-
 interface LocationCardProps extends LocationProps {
   onOpenMenu: (locationId: string) => void;
 }
@@ -53,6 +36,7 @@ interface LocationCardProps extends LocationProps {
 export const LocationCard = memo(function LocationCard({location, onOpenMenu}: LocationCardProps): ReactNode {
   const lacksPermission = !useHasPositionPermission() && location.isCurrent;
   const problem = useLocationProblem(lacksPermission ? undefined : location);
+  const {isBlocked} = useMonitoring(location);
   return (
     <Card testID="location-card" gap={0} style={styles.card}>
       <CardBoundary title={location.name}>
@@ -77,7 +61,11 @@ export const LocationCard = memo(function LocationCard({location, onOpenMenu}: L
           <Icon name="reorder-three-outline" size={24} color="textSecondary" />
         </Sortable.Handle>
       </HorizontalStack>
-      <BlockedAlertsNotice location={location} />
+      {isBlocked && (
+        <View style={styles.notice}>
+          <BlockedAlertsNotice />
+        </View>
+      )}
     </Card>
   );
 });

@@ -8,7 +8,8 @@ import type {LocationProps} from 'components/locations/locationProps';
 import {RenameForm} from 'components/locations/RenameForm';
 import {Typography} from 'components/text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
-import {useLocationDeletion, useMoveActions} from 'hooks/useLocationActions';
+import {useLocationDeletion} from 'hooks/useLocationDeletion';
+import {useMoveActions} from 'hooks/useMoveActions';
 import {MAX_SAVED_LOCATIONS} from 'types/location';
 import {formatCount, joinParts} from 'utils/text';
 

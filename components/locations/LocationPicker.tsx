@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 
 import {ChoiceRow, DividedRows} from 'components/content/ListRow';
 import {Sheet} from 'components/content/Sheet';
+import {getLocationIcon} from 'components/locations/locationIcon';
 import {describeArea} from 'components/locations/locationText';
 import {useSelectableLocations} from 'hooks/useLocations';
 
@@ -26,7 +27,7 @@ export function LocationPicker({selectedLocationId, onSelect, onClose}: Location
         {locations.map(location => (
           <ChoiceRow
             key={location.id}
-            icon={location.isCurrent ? 'navigate-outline' : 'location-outline'}
+            icon={getLocationIcon(location)}
             title={location.name}
             subtitle={describeArea(location)}
             isSelected={location.id === selectedLocationId}

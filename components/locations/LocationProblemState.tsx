@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {Button} from 'components/content/Button';
 import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import {NOT_COVERED_MESSAGE} from 'components/locations/locationText';
 import {SearchCityButton} from 'components/locations/SearchCityButton';
 import type {LocationProblem} from 'hooks/useLocationProblem';
 import {useGrantPositionAction, useRequestPosition} from 'hooks/usePosition';
@@ -32,7 +33,7 @@ export function LocationProblemState({problem}: LocationProblemStateProps): Reac
         <EmptyState
           illustration={<ConditionIcon condition="ovc" size={ILLUSTRATION_SIZE} />}
           badge="earth"
-          title="Not covered: US locations only"
+          title={NOT_COVERED_MESSAGE}
           message="The National Weather Service has no forecast for this place.">
           <SearchCityButton variant="filled" />
         </EmptyState>

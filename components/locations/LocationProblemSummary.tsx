@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {Button} from 'components/content/Button';
 import {HorizontalStack, Icon, VerticalStack} from 'components/core';
 import type {LocationProps} from 'components/locations/locationProps';
+import {NOT_COVERED_MESSAGE} from 'components/locations/locationText';
 import {Typography} from 'components/text';
 import type {LocationProblem} from 'hooks/useLocationProblem';
 import {useGrantPositionAction} from 'hooks/usePosition';
@@ -10,7 +11,7 @@ import {CARD_PADDING, useTheme} from 'theme';
 
 const MESSAGES: Record<LocationProblem, string> = {
   noLocation: 'Location access is off. Allow it to see the weather and alerts wherever you are.',
-  notCovered: 'Not covered: US locations only',
+  notCovered: NOT_COVERED_MESSAGE,
   noPosition: 'Can’t find your position. Check that location services are on, then pull down to try again.',
 };
 

@@ -8,44 +8,18 @@ import {HorizontalStack, Icon, VerticalStack} from 'components/core';
 import {AlertMarker, describeAlertMarker} from 'components/locations/AlertMarker';
 import {LocationButton} from 'components/locations/LocationButton';
 import type {LocationProps} from 'components/locations/locationProps';
-import {describeArea} from 'components/locations/locationText';
+import {useLocationCardText} from 'components/locations/useLocationCardText';
 import {Typography} from 'components/text';
 import {useAlerts} from 'hooks/useAlerts';
 import {useCurrentConditions} from 'hooks/useCurrentConditions';
-import {useIsOnline} from 'hooks/useDeviceState';
-import {useClockValue} from 'hooks/useNow';
 import {useSetting} from 'hooks/useSettings';
 import {useSky} from 'hooks/useSky';
-import {useSource} from 'hooks/useSource';
-import {useTimeFormat} from 'hooks/useTimeFormat';
 import {CARD_PADDING, useIsLargeText} from 'theme';
-import type {SavedLocation} from 'types/location';
 import {joinParts, spellOutUnits} from 'utils/text';
-import {formatAge, formatClockTime} from 'utils/timeFormat';
 import {formatTemperature} from 'weather/format';
 
 /** Beside a three-digit temperature on a narrower screen, the icon leaves too little room for the name. */
 const MIN_SCREEN_WIDTH_FOR_ICON = 355;
-
-/** Returns `Updated 25 min ago` while the stored weather cannot be refreshed, and null otherwise. */
-function useAgeText(location: SavedLocation): string | null {
-  const isOnline = useIsOnline();
-  const isForecast = useCurrentConditions(location).conditions?.isForecast;
-  const {snapshot, hasFailed} = useSource(location, isForecast ? 'hourly' : 'observation');
-  const canRefresh = isOnline && !hasFailed && location.coordinates !== null;
-  return useClockValue(now => (snapshot && !canRefresh ? `Updated ${formatAge(snapshot.fetchedAt, now)}` : null));
-}
-
-/** Returns `1:41 PM · Sunny`. The time is omitted until the location's time zone is known. */
-function useSummaryText(location: SavedLocation): string {
-  const timeFormat = useTimeFormat(location);
-  const localTime = useClockValue(now => location.area && formatClockTime(now, timeFormat));
-  const {conditions, isLoading} = useCurrentConditions(location);
-  if (!conditions) {
-    return joinParts([localTime, isLoading ? 'Loading…' : 'No current reading']);
-  }
-  return joinParts([localTime, joinParts([conditions.isForecast && 'Forecast', conditions.text], ': ')]);
-}
 
 /** The name, local time, conditions and alert status of a location, on its sky. */
 export function LocationWeather({location}: LocationProps): ReactNode {
@@ -57,8 +31,13 @@ export function LocationWeather({location}: LocationProps): ReactNode {
   const isNarrow = useIsLargeText(MIN_SCREEN_WIDTH_FOR_ICON);
   const hasIcon = conditions !== null && (isStacked || !isNarrow);
   const temperatureText = formatTemperature(conditions?.tempF ?? null, useSetting('tempUnit'));
-  const detailLines = [describeArea(location), useSummaryText(location), useAgeText(location)];
-  const label = joinParts([conditions && temperatureText, ...detailLines, describeAlertMarker(alerts)]);
+  const {detailLines, rangeText, spokenRangeText} = useLocationCardText(location);
+  const label = joinParts([
+    conditions && temperatureText,
+    spokenRangeText,
+    ...detailLines,
+    describeAlertMarker(alerts),
+  ]);
   return (
     <LocationButton location={location} aria-label={`${location.name}, ${spellOutUnits(label)}`}>
       <LinearGradient colors={[topColor, middleColor]} start={[0, 0]} end={[1, 1]} style={styles.sky}>
@@ -66,7 +45,7 @@ export function LocationWeather({location}: LocationProps): ReactNode {
           <VerticalStack gap={2} flex={isStacked ? undefined : 1}>
             <HorizontalStack gap={6}>
               {location.isCurrent && <Icon name="navigate" size={15} color="onSky" />}
-              <Typography variant="heading" color="onSky">
+              <Typography variant="heading" color="onSky" numberOfLines={2}>
                 {location.name}
               </Typography>
             </HorizontalStack>
@@ -75,16 +54,21 @@ export function LocationWeather({location}: LocationProps): ReactNode {
             </Typography>
           </VerticalStack>
           {isLoading ? (
-            <Skeleton label="the temperature" style={styles.skeleton}>
+            <Skeleton label="the temperature" style={[styles.temperatures, styles.skeleton]}>
               <SkeletonBlock width={72} height={36} />
             </Skeleton>
           ) : (
-            <HorizontalStack gap={6}>
-              {hasIcon && <ConditionIcon condition={condition} isDaytime={daylight !== 'night'} size={40} />}
-              <Typography variant="numeral" color="onSky">
-                {temperatureText}
+            <VerticalStack align={isStacked ? 'flex-start' : 'flex-end'} style={styles.temperatures}>
+              <HorizontalStack gap={6}>
+                {hasIcon && <ConditionIcon condition={condition} isDaytime={daylight !== 'night'} size={40} />}
+                <Typography variant="numeral" color="onSky">
+                  {temperatureText}
+                </Typography>
+              </HorizontalStack>
+              <Typography variant="caption" weight="bold" color="onSky" style={styles.range}>
+                {rangeText}
               </Typography>
-            </HorizontalStack>
+            </VerticalStack>
           )}
         </View>
         <AlertMarker alerts={alerts} />
@@ -96,5 +80,8 @@ export function LocationWeather({location}: LocationProps): ReactNode {
 const styles = StyleSheet.create({
   sky: {gap: 6, paddingHorizontal: CARD_PADDING, paddingVertical: 12},
   columns: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
+  /** Includes the line of the range, so that the card keeps its size when the forecast arrives. */
+  temperatures: {minHeight: 62},
+  range: {marginTop: -4},
   skeleton: {opacity: 0.3, paddingVertical: 7},
 });

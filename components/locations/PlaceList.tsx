@@ -3,12 +3,11 @@ import {View} from 'react-native';
 
 import {RowGroup} from 'components/content/ListRow';
 import {Notice} from 'components/content/Notice';
+import {NOT_COVERED_MESSAGE} from 'components/locations/locationText';
 import {PlaceRow} from 'components/locations/PlaceRow';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {usePlaceSelection} from 'hooks/usePlaceSelection';
 import type {Place} from 'types/place';
-
-const NOT_COVERED_MESSAGE = 'Not covered: US locations only';
 
 interface PlaceListProps {
   query: string;

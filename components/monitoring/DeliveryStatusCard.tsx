@@ -45,7 +45,7 @@ const DESCRIPTIONS: Record<MonitoringStatus, StatusDescription> = {
   relay: {
     icon: 'flash',
     title: 'Alerts are pushed to this phone',
-    message: 'The alert relay watches the National Weather Service for you, even while the app is closed.',
+    message: 'Fairvane watches the National Weather Service for you, even while the app is closed.',
   },
   local: {
     icon: 'phone-portrait-outline',
@@ -68,7 +68,7 @@ export function DeliveryStatusCard(): ReactNode {
     <Card>
       <IconHeading icon={icon} title={title} subtitle={subtitle} tone={status === 'blocked' ? 'danger' : 'primary'} />
       <Typography variant="small">
-        {status === 'local' && hasRelay && 'The alert relay is unavailable right now. '}
+        {status === 'local' && hasRelay && 'Instant alerts aren’t available right now. '}
         {message}
       </Typography>
       {status === 'blocked' && <Button {...unblockAction} />}

@@ -17,7 +17,7 @@ interface IconHeadingProps {
 export function IconHeading({icon, title, subtitle, tone = 'primary'}: IconHeadingProps): ReactNode {
   const backgroundColor = useTheme().colors[`${tone}Background`];
   return (
-    <HorizontalStack gap={12}>
+    <HorizontalStack gap={12} align="flex-start">
       <VerticalStack
         align="center"
         justify="center"

@@ -2,8 +2,9 @@ import type {ReactNode} from 'react';
 
 import {ControlRow} from 'components/content/ListRow';
 import {Toggle} from 'components/content/Toggle';
+import {getLocationIcon} from 'components/locations/locationIcon';
 import type {LocationProps} from 'components/locations/locationProps';
-import {describeArea} from 'components/locations/locationText';
+import {describeArea, NOT_COVERED_MESSAGE} from 'components/locations/locationText';
 import {useMonitoring} from 'hooks/useMonitoring';
 import {useHasPositionPermission} from 'hooks/usePosition';
 import {isOutsideCoverage} from 'weather/savedLocation';
@@ -17,16 +18,13 @@ export function MonitoredLocationRow({location}: LocationProps): ReactNode {
       return 'Needs location access';
     }
     if (isOutsideCoverage(location)) {
-      return 'Not covered: US locations only';
+      return NOT_COVERED_MESSAGE;
     }
     return isMonitored && !location.area ? 'County not found yet' : describeArea(location);
   }
 
   return (
-    <ControlRow
-      icon={location.isCurrent ? 'navigate-outline' : 'location-outline'}
-      title={location.name}
-      subtitle={getSubtitle()}>
+    <ControlRow keepsInline icon={getLocationIcon(location)} title={location.name} subtitle={getSubtitle()}>
       <Toggle label={`Monitor alerts for ${location.name}`} value={isMonitored} onChange={setMonitored} />
     </ControlRow>
   );

@@ -5,22 +5,25 @@ import {Card} from 'components/content/Card';
 import {HorizontalStack} from 'components/core';
 import type {LocationProps} from 'components/locations/locationProps';
 import {IconHeading} from 'components/monitoring/IconHeading';
+import {useForecastDays} from 'hooks/useForecastDays';
 import {useMonitoring} from 'hooks/useMonitoring';
 import {useSetting, useUpdateSettings} from 'hooks/useSettings';
 
-/** Offers monitoring until the user dismisses the card or monitors any location. */
+/** Offers monitoring below a forecast, until the user dismisses the card or monitors any location. */
 export function MonitoringOfferCard({location}: LocationProps): ReactNode {
   const {setMonitored} = useMonitoring(location);
   const updateSettings = useUpdateSettings();
-  if (useSetting('hasDismissedMonitoringOffer')) {
+  const isDismissed = useSetting('hasDismissedMonitoringOffer');
+  const hasForecast = useForecastDays(location).status === 'ready';
+  if (isDismissed || !hasForecast) {
     return null;
   }
   return (
     <Card>
       <IconHeading
         icon="notifications"
-        title="Know when weather turns dangerous"
-        subtitle="Get a notification when an official alert is issued for this location."
+        title="Get severe weather alerts"
+        subtitle={`Official warnings for ${location.isCurrent ? 'your current location' : location.name}.`}
       />
       <HorizontalStack justify="flex-end" wrap style={{columnGap: 20}}>
         <Button variant="text" label="No thanks" onPress={() => updateSettings({hasDismissedMonitoringOffer: true})} />

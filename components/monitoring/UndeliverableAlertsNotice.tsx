@@ -1,19 +1,17 @@
 import type {ReactNode} from 'react';
 
 import {Notice} from 'components/content/Notice';
+import {BlockedAlertsNotice} from 'components/monitoring/BlockedAlertsNotice';
 import {useIsCurrentLocationPaused, useMonitoringStatus} from 'hooks/useMonitoring';
-import {useUnblockNotificationsAction} from 'hooks/useNotificationPermissions';
 import {useRootNavigation} from 'hooks/useRootNavigation';
 
 /** Tells a user who relies on alert notifications that a system setting prevents them. */
 export function UndeliverableAlertsNotice(): ReactNode {
   const navigation = useRootNavigation();
   const status = useMonitoringStatus();
-  const unblockAction = useUnblockNotificationsAction();
   const isCurrentLocationPaused = useIsCurrentLocationPaused();
   if (status === 'blocked') {
-    const message = 'Alerts cannot be delivered while notifications are off.';
-    return <Notice tone="danger" icon="notifications-off-outline" message={message} action={unblockAction} />;
+    return <BlockedAlertsNotice />;
   }
   if (isCurrentLocationPaused) {
     const message = 'Alerts for your current location cannot be delivered without location access.';

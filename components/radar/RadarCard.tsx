@@ -1,5 +1,5 @@
-import {type ReactNode, useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 
 import {type Action, Button} from 'components/content/Button';
@@ -8,6 +8,7 @@ import {HorizontalStack, VerticalStack} from 'components/core';
 import type {LocationProps} from 'components/locations/locationProps';
 import {PlaybackControls} from 'components/radar/PlaybackControls';
 import {Typography} from 'components/text';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useIsOnline} from 'hooks/useDeviceState';
 import type {RadarProps} from 'hooks/useRadar';
 import {FLOATING_SHADOW, useIsLargeText} from 'theme';
@@ -23,7 +24,7 @@ interface RadarProblemProps {
 
 function RadarProblem({title, message, action}: RadarProblemProps): ReactNode {
   const Stack = useIsLargeText() ? VerticalStack : HorizontalStack;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   return (
     <Stack gap={12}>
       <VerticalStack gap={2} style={styles.problemText}>

@@ -30,7 +30,7 @@ export function NoMapState(): ReactNode {
       illustration={<ConditionIcon condition="rain" size={ILLUSTRATION_SIZE} />}
       badge="map"
       title="No map in this version"
-      message="This copy of Fairvane was built without a Google Maps key, so it can’t draw the radar.">
+      message="You can still see the radar on the National Weather Service’s website.">
       <Button icon="open-outline" label="Open radar.weather.gov" onPress={() => system.openUrl(NWS_RADAR_URL)} />
     </EmptyState>
   );

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,11 +13,11 @@ import {RadarTopBar, TOP_BAR_MARGIN} from 'components/radar/RadarTopBar';
 import {useFloatingStyle} from 'components/radar/useFloatingStyle';
 import {WarningMap} from 'components/radar/WarningMap';
 import {WarningsButton} from 'components/radar/WarningsButton';
-import {useIsForeground} from 'hooks/useDeviceState';
+import {useShowAlertDetail} from 'hooks/useAlertNavigation';
+import {useIsScreenVisible} from 'hooks/useIsScreenVisible';
 import {useMapCamera} from 'hooks/useMapCamera';
 import {useMapWarnings} from 'hooks/useMapWarnings';
 import {useRadar} from 'hooks/useRadar';
-import {useRootNavigation} from 'hooks/useRootNavigation';
 import {MIN_TOUCH_SIZE, SCREEN_MARGIN, TAB_BAR_HEIGHT} from 'theme';
 import type {Alert} from 'types/alert';
 import type {Coordinates} from 'types/location';
@@ -33,10 +32,9 @@ interface RadarViewProps extends LocationProps {
 
 /** The full-screen map and the controls that float above it. */
 export function RadarView({location, coordinates}: RadarViewProps): ReactNode {
-  const navigation = useRootNavigation();
+  const showAlertDetail = useShowAlertDetail(location);
   const floatingStyle = useFloatingStyle();
-  const isFocused = useIsFocused();
-  const isActive = useIsForeground() && isFocused;
+  const isActive = useIsScreenVisible();
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
 
   const frame = useSafeAreaFrame();
@@ -56,9 +54,9 @@ export function RadarView({location, coordinates}: RadarViewProps): ReactNode {
   const openSummary = (): void => setIsSummaryOpen(true);
   const closeSummary = (): void => setIsSummaryOpen(false);
 
-  function openAlert({id}: Alert): void {
+  function openAlert(alert: Alert): void {
     closeSummary();
-    navigation.navigate('AlertDetail', {locationId: location.id, alertId: id});
+    showAlertDetail(alert);
   }
 
   return (

@@ -3,11 +3,11 @@ import type {ReactNode} from 'react';
 import {AlertDetail} from 'components/alerts/detail/AlertDetail';
 import {MissingAlert} from 'components/alerts/detail/MissingAlert';
 import {useAlertDetail} from 'hooks/useAlertDetail';
-import {useSelectableLocations} from 'hooks/useLocations';
+import {useSelectableLocation} from 'hooks/useLocations';
 import type {RootScreenProps, RootStackParamList} from 'routes';
 
 function AlertLoader({locationId, alertId}: RootStackParamList['AlertDetail']): ReactNode {
-  const location = useSelectableLocations().find(({id}) => id === locationId);
+  const location = useSelectableLocation(locationId);
   const {trackedAlert, statusWithoutAlert, retry, locationAlerts} = useAlertDetail(location, alertId);
   if (!trackedAlert) {
     return <MissingAlert status={statusWithoutAlert} location={location} onRetry={retry} />;

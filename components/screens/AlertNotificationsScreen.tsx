@@ -6,6 +6,7 @@ import {RowGroup} from 'components/content/ListRow';
 import {Notice} from 'components/content/Notice';
 import {DetailScrollView} from 'components/content/Screen';
 import {Section} from 'components/content/Section';
+import {VerticalStack} from 'components/core';
 import {DeliveryStatusCard} from 'components/monitoring/DeliveryStatusCard';
 import {MonitoredLocationRow} from 'components/monitoring/MonitoredLocationRow';
 import {TestNotificationRow} from 'components/monitoring/TestNotificationRow';
@@ -14,6 +15,7 @@ import {useIsOnline} from 'hooks/useDeviceState';
 import {useLocations} from 'hooks/useLocations';
 import {useIsCurrentLocationPaused} from 'hooks/useMonitoring';
 import {useGrantPositionAction} from 'hooks/usePosition';
+import {CARD_GAP} from 'theme';
 
 export function AlertNotificationsScreen(): ReactNode {
   const locations = useLocations();
@@ -38,16 +40,18 @@ export function AlertNotificationsScreen(): ReactNode {
         </Typography>
       </Section>
       <Section title="Be prepared">
-        <RowGroup>
-          <TestNotificationRow />
-        </RowGroup>
-        <Card gap={4}>
-          <Typography weight="bold">Fairvane does not replace Wireless Emergency Alerts</Typography>
-          <Typography variant="small" color="textSecondary">
-            A notification can be late or lost. Keep emergency alerts turned on in your phone’s settings, and have a
-            second way to get warnings, such as NOAA Weather Radio.
-          </Typography>
-        </Card>
+        <VerticalStack gap={CARD_GAP}>
+          <RowGroup>
+            <TestNotificationRow />
+          </RowGroup>
+          <Card gap={4}>
+            <Typography weight="bold">Fairvane does not replace Wireless Emergency Alerts</Typography>
+            <Typography variant="small" color="textSecondary">
+              A notification can be late or lost. Keep emergency alerts turned on in your phone’s settings, and have a
+              second way to get warnings, such as NOAA Weather Radio.
+            </Typography>
+          </Card>
+        </VerticalStack>
       </Section>
     </DetailScrollView>
   );

@@ -1,16 +1,15 @@
 import type {ReactNode} from 'react';
 
 import {AlertList} from 'components/alerts/list/AlertList';
+import {AlertsSubtitle} from 'components/alerts/list/AlertsSubtitle';
 import {MonitoringBell} from 'components/alerts/list/MonitoringBell';
 import {TabScreen, TabScrollView} from 'components/content/Screen';
 import {LocationProblemState} from 'components/locations/LocationProblemState';
 import type {LocationProps} from 'components/locations/locationProps';
-import {describeArea} from 'components/locations/locationText';
 import {type AlertsResult, useAlerts} from 'hooks/useAlerts';
 import {useLocationProblem} from 'hooks/useLocationProblem';
 import {useSelectedLocation} from 'hooks/useLocations';
 import {useClockValue} from 'hooks/useNow';
-import {joinParts} from 'utils/text';
 import {formatAge} from 'utils/timeFormat';
 
 function describeCheck({status, checkedAt}: AlertsResult, now: number): string {
@@ -24,10 +23,8 @@ function LocationAlertsScreen({location}: LocationProps): ReactNode {
   const alerts = useAlerts(location);
   const checkText = useClockValue(now => describeCheck(alerts, now));
   return (
-    <TabScreen
-      title="Alerts"
-      subtitle={joinParts([describeArea(location) ?? location.name, checkText])}
-      action={<MonitoringBell location={location} />}>
+    <TabScreen title="Alerts" action={<MonitoringBell location={location} />}>
+      <AlertsSubtitle location={location} checkText={checkText} />
       <AlertList location={location} alerts={alerts} />
     </TabScreen>
   );
@@ -38,7 +35,8 @@ export function AlertsScreen(): ReactNode {
   const problem = useLocationProblem(location);
   if (problem) {
     return (
-      <TabScreen title="Alerts" subtitle={location?.name}>
+      <TabScreen title="Alerts">
+        {location && <AlertsSubtitle location={location} />}
         <TabScrollView>
           <LocationProblemState problem={problem} />
         </TabScrollView>

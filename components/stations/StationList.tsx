@@ -32,7 +32,7 @@ function StationRow({location, station}: StationProps): ReactNode {
   const rowProps = {
     title: station.name,
     subtitle,
-    icon: isUnusable ? 'remove-circle-outline' : 'radio-outline',
+    icon: isUnusable ? 'time-outline' : 'radio-outline',
   } as const;
   return location.isCurrent ? (
     <ControlRow {...rowProps} />

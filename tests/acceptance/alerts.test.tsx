@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {severeThunderstormWarning, tornadoWatch, windAdvisory} from 'dev/providers/alerts/templates';
 import {getAlertRowTitles, openAlertDetail, renderWithAlerts} from 'tests/support/alertFlows';
+import {getAlertSection} from 'tests/support/alertSections';
 import {pressControl} from 'tests/support/userActions';
 
 test('check 5: an advisory, a warning and a watch are listed as warning, watch, advisory', async () => {
@@ -25,9 +26,9 @@ test('check 6: tapping an alert shows its headline, where, when and instruction'
   expect(
     screen.getByText('Wind Advisory issued May 19 at 1:32PM CDT until May 20 at 7:00AM CDT by NWS Tulsa OK'),
   ).toBeOnTheScreen();
-  expect(screen.getByText('Tulsa County.')).toBeOnTheScreen();
-  expect(screen.getByText('Tonight.')).toBeOnTheScreen();
-  expect(screen.getByText('Tie down trash cans.')).toBeOnTheScreen();
+  expect(getAlertSection('Where')).toHaveTextContent('Tulsa County.');
+  expect(getAlertSection('When')).toHaveTextContent('Tonight.');
+  expect(getAlertSection('What to do')).toHaveTextContent('Tie down trash cans.');
 });
 
 test('check 6: a null instruction hides the What to do section', async () => {

@@ -80,7 +80,7 @@ test('a slow coverage check delays Home by 1 s at most', async () => {
   expect(getHomeTitle('Boise, ID')).toBeOnTheScreen();
 });
 
-describe('a late coverage answer', () => {
+describe('a late coverage response', () => {
   beforeEach(async () => {
     const device = await openSearch();
     device.providers.setLatency(500, 'points');

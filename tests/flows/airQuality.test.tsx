@@ -26,7 +26,8 @@ test('the reading is labelled an estimate and credits its source', () => {
 test('the chart has the 48 hours from now', async () => {
   const hours = await readChartHours('US AQI');
 
-  expect([hours.length, hours[0]]).toEqual([48, 'Now, 166, Unhealthy']);
+  expect(hours).toHaveLength(48);
+  expect(hours[0]).toBe('Now, 166, Unhealthy');
 });
 
 test('the UV index has its category and guidance', () => {
@@ -43,7 +44,7 @@ test('a failed refresh keeps the reading and says when it was updated', async ()
   expect(screen.getByLabelText('US AQI 166, Unhealthy')).toBeOnTheScreen();
 });
 
-test('offline, an old estimate gives way to the forecast for the current hour', async () => {
+test('offline, the forecast for the current hour replaces a stale estimate', async () => {
   await changeDevice(() => device.setOnline(false));
 
   await advanceClock(device, 5 * HOUR_MS);

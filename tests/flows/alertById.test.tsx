@@ -12,7 +12,7 @@ import {
 import {advanceTimers, changeDevice, flushUpdates, renderScenario} from 'tests/support/renderApp';
 import {chooseLocation, pressControl} from 'tests/support/userActions';
 
-/** Starts the app and lets the HTTP client use up its retries. */
+/** Starts the app and lets the HTTP client exhaust its retries. */
 async function renderFailingScenario(scenarioName) {
   const device = await renderScenario(scenarioName);
   await advanceTimers(1000);
@@ -31,7 +31,7 @@ describe('a notification that starts the app', () => {
     expect(screen.getByText(/^Tornado Warning issued .* by NWS Tulsa OK$/)).toBeOnTheScreen();
   });
 
-  test('is not declared over by the list of another area', async () => {
+  test('is not marked as ended by the list of another area', async () => {
     const device = await renderScenario('alert-by-id');
 
     await pollAlerts(device, []);

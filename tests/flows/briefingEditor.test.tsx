@@ -78,11 +78,11 @@ test('an edit replaces its briefing', async () => {
   await pressControl('Tonight', 'radio');
   await pressControl('Save');
 
-  expect(screen.getByText('Denver, CO · Tonight')).toBeOnTheScreen();
+  expect(screen.getByText('Every day · Denver, CO · Tonight')).toBeOnTheScreen();
   expect(getBriefings()).toHaveLength(3);
 });
 
-test('Cancel closes an unchanged editor without a question', async () => {
+test('Cancel closes an unchanged editor without a confirmation', async () => {
   await openFirstBriefing();
 
   await pressControl('Cancel');
@@ -108,7 +108,7 @@ test('Discard closes the editor and leaves the briefing unchanged', async () => 
   await pressControl('Discard');
 
   expect(screen.queryByText('Edit briefing')).toBeNull();
-  expect(screen.getByText('Denver, CO · Today')).toBeOnTheScreen();
+  expect(screen.getByText('Every day · Denver, CO · Today')).toBeOnTheScreen();
 });
 
 test('a briefing is deleted only after the confirmation', async () => {

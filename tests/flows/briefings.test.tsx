@@ -31,6 +31,15 @@ test('with five briefings Add is disabled and a message explains the limit', asy
   expect(screen.getByText('You can have up to 5 briefings. Delete one to add another.')).toBeOnTheScreen();
 });
 
+test('without a forecast, the list does not ask the user to open the app', async () => {
+  await renderScenario('briefings-offline');
+
+  await openTab('Briefing');
+
+  expect(screen.getAllByText('Forecast not loaded yet')[0]).toBeOnTheScreen();
+  expect(screen.queryByText(/^Open the app/)).toBeNull();
+});
+
 test('a briefing that is turned off does not arrive', async () => {
   const {device} = await openBriefings();
 

@@ -58,20 +58,32 @@ test.each([
 test.each([
   ['dst-start', ['Sun 12 AM', 'Sun 1 AM', 'Sun 3 AM', 'Sun 4 AM'], 29],
   ['dst-end', ['Sun 12 AM', 'Sun 1 AM', 'Sun 1 AM again', 'Sun 2 AM'], 31],
-])('in the scenario %s, Sunday begins with %j and has %i hours with its night', async (scenarioName, ...expected) => {
-  await renderScenario(scenarioName);
-  await pressControl(/^Sunday, /);
+])(
+  'in the scenario %s, Sunday begins with %j and has %i hours with its night',
+  async (scenarioName, expectedFirstHours, expectedCount) => {
+    await renderScenario(scenarioName);
+    await pressControl(/^Sunday, /);
 
-  const times = (await readChartHours('Temperature')).map(text => text.split(',')[0]);
+    const times = (await readChartHours('Temperature')).map(text => text.split(',')[0]);
 
-  expect([times.slice(0, 4), times.length]).toEqual(expected);
-});
+    expect(times.slice(0, 4)).toEqual(expectedFirstHours);
+    expect(times).toHaveLength(expectedCount);
+  },
+);
 
 test('the last hour of a night has a chart of one hour', async () => {
   await renderScenario('last-night-hour');
   await pressControl(/^Overnight, /);
 
   expect(await readChartHours('Temperature')).toEqual([expect.stringMatching(/^Now, \d+ degrees$/)]);
+});
+
+test('one line replaces the precipitation chart of a dry day', async () => {
+  await renderScenario('heat-and-smoke');
+  await pressControl(/^Wednesday, /);
+
+  expect(screen.getByText('0% for every hour shown.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Chance of precipitation by hour/)).not.toBeOnTheScreen();
 });
 
 test('a day says where its hourly forecast ends early', async () => {

@@ -23,6 +23,12 @@ async function openDay(scenarioName, dayName) {
   return device;
 }
 
+test('the screen names its location', async () => {
+  await openDay('severe-storms', 'Today');
+
+  expect(screen.getByRole('heading', {name: 'Tulsa, OK'})).toBeOnTheScreen();
+});
+
 describe('the day switcher', () => {
   test('shows the narrative and the chart of another day', async () => {
     await openDay('severe-storms', 'Today');

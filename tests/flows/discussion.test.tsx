@@ -63,7 +63,7 @@ test('offline without a cache, the discussion loads after a reconnection', async
   expect(screen.getByText('Key messages')).toBeOnTheScreen();
 });
 
-test('a skeleton stands in while the discussion loads', async () => {
+test('a skeleton is shown while the discussion loads', async () => {
   await openDiscussion('details-loading');
 
   expect(screen.getByLabelText('Loading the discussion')).toBeOnTheScreen();

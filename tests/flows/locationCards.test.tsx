@@ -8,7 +8,7 @@ import {openTab, pressControl, pullToRefresh} from 'tests/support/userActions';
 const OPEN_SETTINGS_CALL = {name: 'openSettings'};
 
 describe('content', () => {
-  test('a card shows the temperature, the local time, the sky and the alert status', async () => {
+  test('a card reads as its temperatures, the local time, the sky and the alert status', async () => {
     const device = await createDevice();
     device.providers.setObservation({tempF: 0, text: 'Light Snow'});
     await renderApp(device);
@@ -16,8 +16,14 @@ describe('content', () => {
     await openTab('Locations');
 
     expect(getCard('Fairbanks, AK')).toHaveAccessibleName(
-      'Fairbanks, AK, 0 degrees, 10:41 AM, Light Snow, No active alerts',
+      'Fairbanks, AK, 0 degrees, High 74 degrees, Low 53 degrees, 10:41 AM, Light Snow, No active alerts',
     );
+  });
+
+  test('a card shows the high and low of today', async () => {
+    await openLocations();
+
+    expect(getCard('Denver, CO')).toHaveTextContent(/H 74° L 53°/);
   });
 
   test('the alert marker names the top alert and counts the others', async () => {
@@ -31,6 +37,12 @@ describe('content', () => {
     await advanceTimers(2000);
 
     expect(getCard('Denver, CO')).toHaveAccessibleName(/Alerts unavailable$/);
+  });
+
+  test('an alert that cannot be checked again may be out of date', async () => {
+    await openLocations('offline');
+
+    expect(getCard('Tulsa, OK')).toHaveAccessibleName(/Warning \+3 more, May be out of date$/);
   });
 
   test('a pending alert check does not read as no alerts', async () => {

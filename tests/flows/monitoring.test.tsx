@@ -29,6 +29,12 @@ describe('the offer on Home', () => {
     expect(screen.queryByText('Notify me')).toBeNull();
   });
 
+  test('is hidden while there is no forecast', async () => {
+    await renderScenario('offline-no-cache');
+
+    expect(screen.queryByText('Notify me')).toBeNull();
+  });
+
   test('stays dismissed after a restart', async () => {
     const device = await renderScenario('fair');
 
@@ -124,7 +130,7 @@ describe('Settings', () => {
     ['fair', 'No location is monitored'],
     ['monitoring', 'Alerts are pushed to this phone'],
     ['monitoring-no-relay', /^Fairvane checks every minute.*may delay checks by hours/],
-    ['monitoring-relay-down', /^The alert relay is unavailable right now/],
+    ['monitoring-relay-down', /^Instant alerts aren’t available right now/],
     ['monitoring-blocked', 'Alerts cannot be delivered'],
   ])('describes the mode of scenario "%s"', async (scenarioName, expectedText) => {
     await renderScenario(scenarioName);
@@ -132,6 +138,13 @@ describe('Settings', () => {
     await openAlertNotifications();
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('says that the app does not replace Wireless Emergency Alerts', async () => {
+    await renderScenario('monitoring');
+
+    await openAlertNotifications();
+
     expect(screen.getByText('Fairvane does not replace Wireless Emergency Alerts')).toBeOnTheScreen();
   });
 

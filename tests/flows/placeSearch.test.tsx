@@ -42,13 +42,16 @@ test('the clear button removes the results', async () => {
   expect(screen.queryByRole('button', {name: /^Denv/})).toBeNull();
 });
 
-test('the results scroll clear of the keyboard and receive the first tap', async () => {
+test('the results scroll clear of the keyboard', async () => {
   await changeDevice(() => DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 300}}));
-  const {contentContainerStyle, keyboardShouldPersistTaps} = screen.getByTestId('search-results').props;
+  const {contentContainerStyle} = screen.getByTestId('search-results').props;
   await changeDevice(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
 
   expect(StyleSheet.flatten(contentContainerStyle).paddingBottom).toBe(316);
-  expect(keyboardShouldPersistTaps).toBe('handled');
+});
+
+test('a result receives the first tap while the keyboard is open', () => {
+  expect(screen.getByTestId('search-results')).toHaveProp('keyboardShouldPersistTaps', 'handled');
 });
 
 test('a foreign city has no match, and the state says that only the US is covered', async () => {

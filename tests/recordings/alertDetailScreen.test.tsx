@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {createRecordedDevice, RECORDED_PLACES} from 'tests/recordings/recordedDevice';
 import {getAlertRowTitles, openAlertDetail} from 'tests/support/alertFlows';
+import {getAlertSection} from 'tests/support/alertSections';
 import {renderApp} from 'tests/support/renderApp';
 import {openTab} from 'tests/support/userActions';
 
@@ -64,7 +65,7 @@ test('the Tornado Warning at 41.0,-95.15 has its hazard and instruction, and con
   await openAlertDetail('Tornado Warning');
 
   expect(screen.getByText(/^Tornado and half dollar size hail\./)).toBeOnTheScreen();
-  expect(screen.getByText(/^TAKE COVER NOW! Move to a basement/)).toBeOnTheScreen();
+  expect(getAlertSection('What to do')).toHaveTextContent(/^TAKE COVER NOW! Move to a basement/);
   expect(screen.getByText('Red Oak, IA is inside the warned area')).toBeOnTheScreen();
   expect(screen.getByLabelText('Issued: 2:26 PM')).toBeOnTheScreen();
   expect(screen.getByLabelText('Expires: 3:00 PM')).toBeOnTheScreen();
@@ -75,7 +76,7 @@ test('the Air Quality Alert in Phoenix has its free text, time and sender', asyn
 
   await openAlertDetail('Air Quality Alert');
 
-  expect(screen.getByText(/^The Arizona Department .* Ozone High Pollution Advisory/)).toBeOnTheScreen();
+  expect(getAlertSection('What')).toHaveTextContent(/^The Arizona Department .* Ozone High Pollution Advisory/);
   expect(screen.getByLabelText('Issued: 8:48 AM')).toBeOnTheScreen();
   expect(screen.getByLabelText('Sender: NWS Phoenix AZ')).toBeOnTheScreen();
 });

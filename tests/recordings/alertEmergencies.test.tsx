@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {createRecordedDevice, RECORDED_PLACES} from 'tests/recordings/recordedDevice';
 import {getAlertRowTitles, openAlertDetail} from 'tests/support/alertFlows';
+import {getAlertSection} from 'tests/support/alertSections';
 import {renderApp} from 'tests/support/renderApp';
 import {openTab} from 'tests/support/userActions';
 
@@ -40,7 +41,7 @@ describe.each([
 
     expect(screen.getByText('Life-threatening. Act now.')).toBeOnTheScreen();
     expect(screen.getByText('Catastrophic damage threat')).toBeOnTheScreen();
-    expect(screen.getByText(/^Move to higher ground now!/)).toBeOnTheScreen();
+    expect(getAlertSection('What to do')).toHaveTextContent(/^Move to higher ground now!/);
     expect(screen.getByText(`${place.name} is inside the warned area`)).toBeOnTheScreen();
     expect(screen.getByText(new RegExp(`^${expectedSummary} Life threatening flash flooding`))).toBeOnTheScreen();
   });

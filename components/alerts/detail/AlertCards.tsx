@@ -2,8 +2,10 @@ import type {ReactNode} from 'react';
 
 import {InstructionCard} from 'components/alerts/detail/InstructionCard';
 import {OfficialTextCard} from 'components/alerts/detail/OfficialTextCard';
-import {SectionsCard} from 'components/alerts/detail/SectionsCard';
+import {SectionRows} from 'components/alerts/detail/SectionRows';
 import {WarnedAreaCard} from 'components/alerts/detail/WarnedAreaCard';
+import {Card} from 'components/content/Card';
+import {CollapsibleCard} from 'components/content/CollapsibleCard';
 import {useNow} from 'hooks/useNow';
 import {useTimeFormat} from 'hooks/useTimeFormat';
 import type {Alert} from 'types/alert';
@@ -13,11 +15,10 @@ import {getAlertSections} from 'weather/alerts/text/sections';
 interface AlertCardsProps {
   alert: Alert;
   location: SavedLocation | undefined;
-  /** Emphasizes the instruction and puts it before everything else. */
-  isUrgent: boolean;
+  isInEffect: boolean;
 }
 
-export function AlertCards({alert, location, isUrgent}: AlertCardsProps): ReactNode {
+export function AlertCards({alert, location, isInEffect}: AlertCardsProps): ReactNode {
   const timeFormat = useTimeFormat(location);
   const {what, where, when, whatToDo, otherSections, fullText} = getAlertSections(alert, useNow(), timeFormat);
   const mainSections = [
@@ -25,14 +26,22 @@ export function AlertCards({alert, location, isUrgent}: AlertCardsProps): ReactN
     ...(where === null ? [] : [{title: 'Where', text: where}]),
     {title: 'When', text: when},
   ];
+  const isUrgent = isInEffect && alert.category === 'warning';
   const instructionCard = whatToDo !== null && <InstructionCard instruction={whatToDo} isUrgent={isUrgent} />;
   return (
     <>
       {isUrgent && instructionCard}
-      {alert.polygons.length > 0 && <WarnedAreaCard alert={alert} location={location} />}
-      <SectionsCard sections={mainSections} />
+      {alert.polygons.length > 0 && <WarnedAreaCard alert={alert} location={location} isInEffect={isInEffect} />}
+      <Card>
+        <SectionRows sections={mainSections} />
+      </Card>
       {!isUrgent && instructionCard}
-      {otherSections.length > 0 && <SectionsCard sections={otherSections} />}
+      {otherSections.length > 0 && (
+        // Collapsed, because the full text below repeats these sections.
+        <CollapsibleCard icon="list-outline" title="More details">
+          <SectionRows sections={otherSections} />
+        </CollapsibleCard>
+      )}
       <OfficialTextCard alert={alert} fullText={fullText} timeFormat={timeFormat} />
     </>
   );

@@ -72,7 +72,7 @@ export function AlertDetail({trackedAlert: {alert, status}, location, locationAl
         ) : (
           location && <UnavailableCheckNotice location={location} alerts={locationAlerts} hasVisibleAlert />
         )}
-        <AlertCards alert={alert} location={location} isUrgent={!isInactive && alert.category === 'warning'} />
+        <AlertCards alert={alert} location={location} isInEffect={!isInactive} />
       </DetailScrollView>
     </>
   );

@@ -1,12 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {HEADER_TITLE_MAX_FONT_SCALE} from 'components/alerts/titleFontScale';
 import {Chip} from 'components/content/Chip';
 import {HorizontalStack, Icon, type IconName, VerticalStack} from 'components/core';
 import {Typography} from 'components/text';
 import {useNow} from 'hooks/useNow';
 import {useUnits} from 'hooks/useSettings';
-import {ALERT_COLORS, type ColorPair, SCREEN_MARGIN} from 'theme';
+import {ALERT_COLORS, type ColorPair, EMERGENCY_MESSAGE_COLORS, SCREEN_MARGIN} from 'theme';
 import type {Alert} from 'types/alert';
 import {spellOutUnits} from 'utils/text';
 import type {TimeFormat} from 'utils/timeFormat';
@@ -66,7 +67,11 @@ export function AlertHeader({alert, timeFormat, colors, inactiveMessage}: AlertH
       <View style={[styles.overscroll, {backgroundColor}]} />
       <VerticalStack gap={10} style={[styles.content, {backgroundColor}]}>
         <VerticalStack gap={4}>
-          <Typography role="heading" variant="title" style={{color}}>
+          <Typography
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={HEADER_TITLE_MAX_FONT_SCALE}
+            style={{color}}>
             {getAlertTitle(alert)}
           </Typography>
           <Typography variant="small" style={{color}}>
@@ -77,7 +82,7 @@ export function AlertHeader({alert, timeFormat, colors, inactiveMessage}: AlertH
       </VerticalStack>
       {inactiveMessage !== null && <MessageBar icon="time" message={inactiveMessage} {...ALERT_COLORS.other} />}
       {inactiveMessage === null && isEmergency(alert) && (
-        <MessageBar icon="warning" message={EMERGENCY_MESSAGE} {...ALERT_COLORS.warning} />
+        <MessageBar icon="warning" message={EMERGENCY_MESSAGE} {...EMERGENCY_MESSAGE_COLORS} />
       )}
     </View>
   );

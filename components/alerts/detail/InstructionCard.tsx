@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 
+import {Paragraphs} from 'components/alerts/detail/Paragraphs';
 import {Card} from 'components/content/Card';
 import {HorizontalStack, Icon} from 'components/core';
 import {Typography} from 'components/text';
@@ -24,7 +25,7 @@ export function InstructionCard({instruction, isUrgent}: InstructionCardProps): 
           What to do
         </Typography>
       </HorizontalStack>
-      <Typography weight={isUrgent ? 'bold' : 'regular'}>{instruction}</Typography>
+      <Paragraphs testID="What to do section" text={instruction} weight={isUrgent ? 'bold' : 'regular'} />
     </Card>
   );
 }

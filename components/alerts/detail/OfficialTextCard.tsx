@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {Paragraphs} from 'components/alerts/detail/Paragraphs';
 import {Card, CardTitle} from 'components/content/Card';
 import {Divider, HorizontalStack, VerticalStack} from 'components/core';
 import {Typography} from 'components/text';
@@ -37,9 +38,7 @@ export function OfficialTextCard({alert, fullText, timeFormat}: OfficialTextCard
     <Card>
       <VerticalStack gap={4}>
         <CardTitle title="Full official text" />
-        <Typography selectable variant="small">
-          {fullText}
-        </Typography>
+        <Paragraphs selectable variant="small" text={fullText} />
       </VerticalStack>
       <Divider />
       <HorizontalStack wrap gap={12} align="flex-start">

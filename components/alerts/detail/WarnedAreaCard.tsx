@@ -23,24 +23,35 @@ interface WarnedAreaCardProps {
   /** Has at least one polygon. */
   alert: Alert;
   location: SavedLocation | undefined;
+  isInEffect: boolean;
 }
 
-function RelationRow({alert, location}: WarnedAreaCardProps): ReactNode {
-  const isInside = isLocationInside(alert, location);
+function describeRelation({alert, location, isInEffect}: WarnedAreaCardProps, isInside: boolean | null): string {
   const areaName = alert.category === 'warning' ? 'the warned area' : 'the alert area';
+  if (isInside === null) {
+    return `Can’t tell whether you ${isInEffect ? 'are' : 'were'} inside ${areaName}`;
+  }
   const subject = location?.isCurrent === false ? location.name : 'Your location';
-  const relation = `${subject} is ${isInside ? 'inside' : 'outside'}`;
+  return `${subject} ${isInEffect ? 'is' : 'was'} ${isInside ? 'inside' : 'outside'} ${areaName}`;
+}
+
+function RelationRow(props: WarnedAreaCardProps): ReactNode {
+  const {alert, location, isInEffect} = props;
+  const isInside = isLocationInside(alert, location);
   return (
     <HorizontalStack gap={8}>
-      <Icon name={isInside === null ? 'help-circle-outline' : 'locate'} color={isInside ? 'danger' : 'textSecondary'} />
+      <Icon
+        name={isInside === null ? 'help-circle-outline' : 'locate'}
+        color={isInside && isInEffect ? 'danger' : 'textSecondary'}
+      />
       <Typography variant="small" weight="bold">
-        {`${isInside === null ? 'Can’t tell whether you are inside' : relation} ${areaName}`}
+        {describeRelation(props, isInside)}
       </Typography>
     </HorizontalStack>
   );
 }
 
-export function WarnedAreaCard({alert, location}: WarnedAreaCardProps): ReactNode {
+export function WarnedAreaCard({alert, location, isInEffect}: WarnedAreaCardProps): ReactNode {
   // One notification stands for every monitored location in the county, and it opens for only one of them.
   const otherInsideLocations = useLocations().filter(
     other => other.id !== location?.id && isLocationInside(alert, other),
@@ -53,9 +64,9 @@ export function WarnedAreaCard({alert, location}: WarnedAreaCardProps): ReactNod
       </ErrorBoundary>
       <VerticalStack gap={8} style={styles.relation}>
         {otherInsideLocations.map(other => (
-          <RelationRow key={other.id} alert={alert} location={other} />
+          <RelationRow key={other.id} alert={alert} location={other} isInEffect={isInEffect} />
         ))}
-        <RelationRow alert={alert} location={location} />
+        <RelationRow alert={alert} location={location} isInEffect={isInEffect} />
       </VerticalStack>
     </Card>
   );

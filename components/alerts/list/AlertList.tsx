@@ -32,7 +32,7 @@ const LAST_KNOWN_HEADING: Heading = {
 const ELSEWHERE_HEADING: Heading = {
   id: 'elsewhere',
   title: 'Elsewhere in the county',
-  explanation: 'This location is outside the area covered.',
+  explanation: 'Nearby, but not over this location.',
 };
 
 function isHeading(item: ListItem): item is Heading {
@@ -86,7 +86,6 @@ export function AlertList({location, alerts}: LocationAlertsProps): ReactNode {
       // By default the visible rows keep their position, which would insert a new warning above the viewport.
       maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={<AlertListNotices location={location} alerts={alerts} hasRows={items.length > 0} />}
-      ListHeaderComponentStyle={styles.notices}
       ListEmptyComponent={<EmptyList location={location} alerts={alerts} />}
       ListEmptyComponentStyle={styles.emptyList}
       refreshControl={<PullToRefresh {...manualRefresh} />}
@@ -97,7 +96,6 @@ export function AlertList({location, alerts}: LocationAlertsProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN},
-  notices: {gap: CARD_GAP},
   item: {paddingTop: CARD_GAP},
   emptyList: {flexGrow: 1, paddingTop: CARD_GAP},
   explanation: {paddingHorizontal: 4, marginTop: -6, marginBottom: -4},

@@ -1,10 +1,13 @@
 import type {ReactNode} from 'react';
+import {View} from 'react-native';
 
 import type {LocationAlertsProps} from 'components/alerts/locationAlertsProps';
 import {UnavailableCheckNotice} from 'components/alerts/UnavailableCheckNotice';
 import {Notice} from 'components/content/Notice';
+import {VerticalStack} from 'components/core';
 import {UndeliverableAlertsNotice} from 'components/monitoring/UndeliverableAlertsNotice';
 import {usePositionStatus, useRequestPosition} from 'hooks/usePosition';
+import {CARD_GAP} from 'theme';
 
 interface AlertListNoticesProps extends LocationAlertsProps {
   /** Without rows, a full-screen state gives the result of the check. */
@@ -16,7 +19,9 @@ export function AlertListNotices({location, alerts, hasRows}: AlertListNoticesPr
   const requestPosition = useRequestPosition();
   const hasActiveAlert = alerts.active.length > 0;
   return (
-    <>
+    <VerticalStack gap={CARD_GAP}>
+      {/* Puts a gap above the first notice. Padding would also take space when there is no notice. */}
+      <View />
       <UndeliverableAlertsNotice />
       {lacksPosition && (
         <Notice
@@ -29,6 +34,6 @@ export function AlertListNotices({location, alerts, hasRows}: AlertListNoticesPr
       {hasRows && !hasActiveAlert && alerts.status === 'ready' && (
         <Notice tone="info" icon="checkmark-circle-outline" message="No active alerts for this location" />
       )}
-    </>
+    </VerticalStack>
   );
 }

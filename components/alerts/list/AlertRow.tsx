@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {getAlertAppearance} from 'components/alerts/alertAppearance';
+import {getAlertAppearance, getTimelineColor} from 'components/alerts/alertAppearance';
+import {AlertIconTile} from 'components/alerts/AlertIconTile';
 import {AlertTimeline} from 'components/alerts/list/AlertTimeline';
 import {TouchableCard} from 'components/content/Card';
 import {HorizontalStack, Icon, VerticalStack} from 'components/core';
@@ -10,7 +11,7 @@ import {Typography} from 'components/text';
 import {useShowAlertDetail} from 'hooks/useAlertNavigation';
 import {useNow} from 'hooks/useNow';
 import {useTimeFormat} from 'hooks/useTimeFormat';
-import {ALERT_COLORS, BUTTON_RADIUS, CARD_PADDING, useIsLargeText} from 'theme';
+import {ALERT_COLORS, CARD_PADDING, useIsLargeText} from 'theme';
 import type {Alert} from 'types/alert';
 import {joinParts, spellOutUnits} from 'utils/text';
 import {formatShortArea} from 'weather/alerts/text/area';
@@ -36,7 +37,7 @@ export function AlertRow({location, alert}: AlertRowProps): ReactNode {
   const now = useNow();
   const isLargeText = useIsLargeText();
   const showAlertDetail = useShowAlertDetail(location);
-  const {background, foreground, icon, label} = getAlertAppearance(alert);
+  const {label} = getAlertAppearance(alert);
   const title = getAlertTitle(alert);
   const preferredZoneKeys = location.area ? getLocationZoneKeys(location.area.zones) : [];
   const area = formatShortArea(alert, {preferredZoneKeys});
@@ -53,12 +54,10 @@ export function AlertRow({location, alert}: AlertRowProps): ReactNode {
     <TouchableCard
       aria-label={joinParts([`${label}: ${title}`, area, spellOutUnits(timing)], ', ')}
       onPress={() => showAlertDetail(alert)}
-      style={styles.card}>
+      style={[styles.card, isEmergency(alert) && styles.emergencyCard]}>
       {isEmergency(alert) && <EmergencyHeader />}
       <HorizontalStack gap={12}>
-        <View style={[styles.iconTile, {backgroundColor: background}]}>
-          <Icon name={icon} size={24} style={{color: foreground}} />
-        </View>
+        <AlertIconTile alert={alert} size="large" />
         <VerticalStack flex={1}>
           <Typography variant="label" color="textSecondary">
             {label}
@@ -69,7 +68,7 @@ export function AlertRow({location, alert}: AlertRowProps): ReactNode {
       </HorizontalStack>
       {isLargeText && titleAndArea}
       <VerticalStack gap={6}>
-        <AlertTimeline span={getTimelineSpan(alert, now)} color={ALERT_COLORS[alert.category].background} />
+        <AlertTimeline span={getTimelineSpan(alert, now)} color={getTimelineColor(alert)} />
         <Typography variant="small" weight="bold">
           {timing}
         </Typography>
@@ -80,7 +79,7 @@ export function AlertRow({location, alert}: AlertRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: {gap: 10, overflow: 'hidden'},
-  iconTile: {width: 44, height: 44, borderRadius: BUTTON_RADIUS, alignItems: 'center', justifyContent: 'center'},
+  emergencyCard: {borderColor: ALERT_COLORS.emergency.background},
   emergencyHeader: {
     backgroundColor: ALERT_COLORS.emergency.background,
     marginTop: -CARD_PADDING,

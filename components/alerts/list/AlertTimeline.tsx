@@ -27,7 +27,7 @@ export function AlertTimeline({span: {start, end}, color}: AlertTimelineProps): 
         <View style={{flexGrow: 1 - end}} />
       </HorizontalStack>
       <Typography variant="caption" color="textSecondary">
-        24 h
+        +24 h
       </Typography>
     </HorizontalStack>
   );

@@ -3,10 +3,10 @@ import {type ReactNode, useMemo, useState} from 'react';
 
 import {ToastHost} from 'components/content/ToastHost';
 import {RootNavigator} from 'components/screens/navigation/RootNavigator';
-import {useOfflineAnnouncement} from 'hooks/useDeviceState';
+import {useAutomaticRefresh} from 'hooks/useAutomaticRefresh';
 import {useNotificationEffects} from 'hooks/useNotificationEffects';
 import {useNotificationTaps} from 'hooks/useNotificationTaps';
-import {useAutomaticRefresh} from 'hooks/useRefresh';
+import {useOfflineAnnouncement} from 'hooks/useOfflineAnnouncement';
 import {useServices} from 'hooks/useRuntime';
 import {useStorageRecovery} from 'hooks/useStorageRecovery';
 import {FONT_FAMILIES, type Theme, useTheme} from 'theme';

@@ -22,7 +22,7 @@ function createMonitoringShot(name: string, scenario: ScenarioName, expectedText
 
 async function scrollToOffer(page: Page): Promise<void> {
   await page.getByLabel(/^Station: /).waitFor();
-  await page.getByText('Know when weather').evaluate(element => element.scrollIntoView({block: 'center'}));
+  await page.getByText('Get severe weather alerts').evaluate(element => element.scrollIntoView({block: 'center'}));
 }
 
 const OVERLAY_SHOTS = [
@@ -50,7 +50,7 @@ export const NOTIFICATION_SHOTS: Shot[] = [
   createBriefingShot('denied', 'briefings-denied', 'Briefings cannot be delivered'),
   createBriefingShot('inexact', 'briefings-inexact', 'up to an hour late'),
   createBriefingShot('loading', 'briefings-loading', 'Loading the preview'),
-  createBriefingShot('offline', 'briefings-offline', 'Open the app for'),
+  createBriefingShot('offline', 'briefings-offline', 'Forecast not loaded yet'),
   createBriefingShot('editor-new', 'fair', /^Today: /, [OPEN_NEW_BRIEFING]),
   createBriefingShot('editor-existing', 'briefings', 'Delete briefing', [OPEN_FIRST_BRIEFING]),
   createBriefingShot('editor-failure', 'forecast-failure', 'The forecast is unavailable', [OPEN_NEW_BRIEFING]),

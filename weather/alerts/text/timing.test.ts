@@ -34,6 +34,10 @@ describe('formatAlertTiming', () => {
     ['a future open-ended event', 'Starts 4:00 PM, until further notice', {...FUTURE_ADVISORY, ends: null}],
     ['no end after the onset', 'Starts 9:00 PM', createStatement({onset: getTimestamp('21:00')})],
     ['a `sent` ahead of the clock', 'Until 2:15 PM', createWarning({sent: getTimestamp('13:42')})],
+    ['an end at the next midnight', 'Until midnight tonight', createAdvisory({ends: getTimestamp('00:00', 20)})],
+    ['an end at 12:00 AM Friday', 'Until midnight Thursday', createAdvisory({ends: getTimestamp('00:00', 22)})],
+    ['an end at 12:00 AM May 28', 'Until midnight May 27', createAdvisory({ends: getTimestamp('00:00', 28)})],
+    ['an end after midnight', 'Until 12:01 AM Wednesday', createAdvisory({ends: getTimestamp('00:01', 20)})],
     ['an ended alert', 'Ended 1:40 PM', createWarning({ends: getTimestamp('13:40')})],
     ['a cancellation', 'Ended 1:30 PM', createWarning({action: 'CAN'})],
   ])('for %s gives "%s"', (_description, expected, alert) => {

@@ -1,8 +1,8 @@
 import type {Alert} from 'types/alert';
 import {clampValue} from 'utils/math';
 import {joinParts} from 'utils/text';
-import {DAY_MS, HOUR_MS, MINUTE_MS, toEpochMs} from 'utils/time';
-import {formatDuration, formatTimeWithDay, type TimeFormat} from 'utils/timeFormat';
+import {DAY_MS, getLocalDate, HOUR_MS, MINUTE_MS, toEpochMs} from 'utils/time';
+import {formatClockTime, formatDuration, formatTimeWithDay, type TimeFormat} from 'utils/timeFormat';
 import {formatIssuerTime} from 'weather/alerts/text/issuerTime';
 import {
   getEndTimestamp,
@@ -37,9 +37,23 @@ function formatTiming(alert: Alert, now: number, formatTime: (timestamp: string)
   return isOpenEnded(alert) || endsAt > startsAt ? `Starts ${start}, until ${end}` : `Starts ${start}`;
 }
 
+/** Names midnight by the day that it ends: `midnight Thursday`, because `12:00 AM Friday` is often read as Friday night. */
+function formatAlertTime(timestamp: string, now: number, format: TimeFormat): string {
+  const previousMinute = toEpochMs(timestamp) - MINUTE_MS;
+  const previousMinuteDate = getLocalDate(previousMinute, format.timeZone);
+  const isMidnight = previousMinuteDate !== getLocalDate(timestamp, format.timeZone);
+  if (!isMidnight) {
+    return formatTimeWithDay(timestamp, now, format);
+  }
+  if (previousMinuteDate === getLocalDate(now, format.timeZone)) {
+    return 'midnight tonight';
+  }
+  return formatTimeWithDay(previousMinute, now, format).replace(formatClockTime(previousMinute, format), 'midnight');
+}
+
 /** `Until 2:15 PM`, `Starts 4:00 PM, until 7:00 AM Wednesday`, `Until further notice` or `Ended 2:15 PM`. */
 export function formatAlertTiming(alert: Alert, now: number, format: TimeFormat): string {
-  return formatTiming(alert, now, timestamp => formatTimeWithDay(timestamp, now, format));
+  return formatTiming(alert, now, timestamp => formatAlertTime(timestamp, now, format));
 }
 
 /** `Until 2:15 PM CDT`, for text whose reader can be in any time zone. */

@@ -2,8 +2,7 @@ import {AccessibilityInfo} from 'react-native';
 import {useStore} from 'zustand';
 
 import {useRuntime} from 'hooks/useRuntime';
-import {discardWeather} from 'network/queries/cache';
-import {moveLocation, removeLocation} from 'storage/locations';
+import {moveLocation} from 'storage/locations';
 import type {SavedLocation} from 'types/location';
 
 const MOVES = [
@@ -30,25 +29,4 @@ export function useMoveActions(location: SavedLocation): MoveAction[] {
 
   const possibleMoves = MOVES.filter(({offset}) => index + offset >= 0 && index + offset < rowCount);
   return possibleMoves.map(({name, label, offset}) => ({name, label, onPress: () => moveToIndex(index + offset)}));
-}
-
-interface LocationDeletion {
-  briefingCount: number;
-  /** Also deletes the briefings and the weather of the location. */
-  deleteLocation: () => void;
-}
-
-export function useLocationDeletion(locationId: string): LocationDeletion {
-  const runtime = useRuntime();
-  const {storage} = runtime;
-  const briefingCount = useStore(storage.briefings).filter(briefing => briefing.locationId === locationId).length;
-
-  function deleteLocation(): void {
-    // The briefings are written first, so that an interrupted deletion leaves none without its location.
-    storage.briefings.update(briefings => briefings.filter(briefing => briefing.locationId !== locationId));
-    removeLocation(storage.locations, locationId);
-    discardWeather(runtime, locationId);
-  }
-
-  return {briefingCount, deleteLocation};
 }
