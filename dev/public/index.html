@@ -29,6 +29,9 @@
           height: min(844px, 100% - 48px);
           transform: translate(calc(50vw - 380px), 24px);
         }
+        body > :not(#root) > div {
+          clip-path: inset(0 round 24px);
+        }
       }
     </style>
   </head>
