@@ -1,6 +1,9 @@
 export interface Lockfile {
   /** Keyed by installation path. The path of the app itself is the empty string. */
-  packages: Record<string, {dependencies?: Record<string, string>; dev?: boolean}>;
+  packages: Record<
+    string,
+    {dependencies?: Record<string, string>; optionalDependencies?: Record<string, string>; dev?: boolean}
+  >;
 }
 
 /** Dependencies of the app's libraries that run on Node only. Neither they nor their dependencies are in a release. */
@@ -18,7 +21,7 @@ const NODE_ONLY_PATTERNS = [
 function getDependencyNames({packages}: Lockfile, packageName: string): string[] {
   return Object.entries(packages)
     .filter(([installationPath, {dev}]) => !dev && installationPath.endsWith(`node_modules/${packageName}`))
-    .flatMap(([, {dependencies = {}}]) => Object.keys(dependencies));
+    .flatMap(([, {dependencies, optionalDependencies}]) => Object.keys({...dependencies, ...optionalDependencies}));
 }
 
 /** Returns the names of the app's direct dependencies and of everything that they depend on at run time. */
