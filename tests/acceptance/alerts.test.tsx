@@ -18,8 +18,8 @@ test('check 5: an advisory, a warning and a watch are listed as warning, watch, 
 });
 
 test('check 6: tapping an alert shows its headline, where, when and instruction', async () => {
-  const describe = () => ['* WHAT...Gusts to 45 mph.', '* WHERE...Tulsa County.', '* WHEN...Tonight.'];
-  await renderWithAlerts([{...windAdvisory, describe, instruction: 'Tie down trash cans.'}]);
+  const createParagraphs = () => ['* WHAT...Gusts to 45 mph.', '* WHERE...Tulsa County.', '* WHEN...Tonight.'];
+  await renderWithAlerts([{...windAdvisory, createParagraphs, instruction: 'Tie down trash cans.'}]);
 
   await openAlertDetail('Wind Advisory');
 

@@ -43,6 +43,8 @@ describe.each([
     expect(screen.getByText('Catastrophic damage threat')).toBeOnTheScreen();
     expect(getAlertSection('What to do')).toHaveTextContent(/^Move to higher ground now!/);
     expect(screen.getByText(`${place.name} is inside the warned area`)).toBeOnTheScreen();
-    expect(screen.getByText(new RegExp(`^${expectedSummary} Life threatening flash flooding`))).toBeOnTheScreen();
+    expect(getAlertSection('What')).toHaveTextContent(
+      new RegExp(`^${expectedSummary}\\s*Life threatening flash flooding`),
+    );
   });
 });
