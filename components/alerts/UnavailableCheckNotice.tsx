@@ -22,12 +22,13 @@ export function UnavailableCheckNotice({location, alerts, hasVisibleAlert}: Unav
   if (!isCheckUnavailable(alerts)) {
     return null;
   }
+  const actionLabels = isRefreshing ? {label: 'Checking…'} : {label: 'Retry', spokenLabel: 'Retry alerts'};
   return (
     <Notice
       tone="danger"
       icon={alerts.status === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'}
       message={joinParts([describeUnavailableCheck({hasVisibleAlert}), lastCheckText], '\n')}
-      action={{label: isRefreshing ? 'Checking…' : 'Retry', onPress: refresh}}
+      action={{...actionLabels, onPress: refresh}}
     />
   );
 }

@@ -3,7 +3,15 @@ import type {ReactNode} from 'react';
 import type {Action} from 'components/content/Button';
 import {HorizontalStack, Icon, type IconName, Touchable} from 'components/core';
 import {Typography} from 'components/text';
-import {BUTTON_RADIUS, CARD_PADDING, type ColorName, useIsLargeText, useTheme} from 'theme';
+import {
+  BUTTON_RADIUS,
+  CARD_PADDING,
+  type ColorName,
+  getMaxFontScale,
+  TEXT_STYLES,
+  useIsLargeText,
+  useTheme,
+} from 'theme';
 
 const TONES = {
   neutral: {background: 'inverse', foreground: 'onInverse'},
@@ -15,11 +23,19 @@ interface NoticeProps {
   icon: IconName;
   message: string;
   tone?: keyof typeof TONES;
-  action?: Action;
+  /** `spokenLabel` replaces `label` for screen readers. */
+  action?: Action & {spokenLabel?: string};
+  maxFontScale?: number;
 }
 
 /** A bar that states a lasting condition, such as being offline. */
-export function Notice({icon, message, tone = 'neutral', action}: NoticeProps): ReactNode {
+export function Notice({
+  icon,
+  message,
+  tone = 'neutral',
+  action,
+  maxFontScale = getMaxFontScale(TEXT_STYLES.small.fontSize),
+}: NoticeProps): ReactNode {
   const {colors} = useTheme();
   const isLargeText = useIsLargeText();
   const {background, foreground} = TONES[tone];
@@ -35,13 +51,18 @@ export function Notice({icon, message, tone = 'neutral', action}: NoticeProps): 
       }}>
       <HorizontalStack gap={10} style={{flexShrink: 1, paddingVertical: 10}}>
         <Icon name={icon} size={18} color={foreground} />
-        <Typography variant="small" weight="bold" color={foreground}>
+        <Typography variant="small" weight="bold" maxFontSizeMultiplier={maxFontScale} color={foreground}>
           {message}
         </Typography>
       </HorizontalStack>
       {action && (
-        <Touchable onPress={() => action.onPress()}>
-          <Typography variant="small" weight="black" color={foreground} style={{textDecorationLine: 'underline'}}>
+        <Touchable aria-label={action.spokenLabel} onPress={() => action.onPress()}>
+          <Typography
+            variant="small"
+            weight="black"
+            maxFontSizeMultiplier={maxFontScale}
+            color={foreground}
+            style={{textDecorationLine: 'underline'}}>
             {action.label}
           </Typography>
         </Touchable>

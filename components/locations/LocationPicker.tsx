@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 
 import {ChoiceRow, DividedRows} from 'components/content/ListRow';
 import {Sheet} from 'components/content/Sheet';
@@ -6,14 +6,14 @@ import {getLocationIcon} from 'components/locations/locationIcon';
 import {describeArea} from 'components/locations/locationText';
 import {useSelectableLocations} from 'hooks/useLocations';
 
-interface LocationPickerProps {
+interface LocationPickerProps extends PropsWithChildren {
   selectedLocationId: string | undefined;
   onSelect: (locationId: string) => void;
   onClose: () => void;
 }
 
-/** A sheet that lists the locations. It closes after a selection. */
-export function LocationPicker({selectedLocationId, onSelect, onClose}: LocationPickerProps): ReactNode {
+/** A sheet that lists the locations, then the rows in `children`. It closes after a selection. */
+export function LocationPicker({selectedLocationId, onSelect, onClose, children}: LocationPickerProps): ReactNode {
   const locations = useSelectableLocations();
 
   function selectLocation(locationId: string): void {
@@ -34,6 +34,7 @@ export function LocationPicker({selectedLocationId, onSelect, onClose}: Location
             onPress={() => selectLocation(location.id)}
           />
         ))}
+        {children}
       </DividedRows>
     </Sheet>
   );

@@ -12,6 +12,9 @@ import {formatClockTime} from 'utils/timeFormat';
 import {isLoopOutdated} from 'weather/radar/frames';
 import {isOtherRegionVisible} from 'weather/radar/regions';
 
+/** At a larger text size, the notice would hide the map of a small phone. */
+const MAX_FONT_SCALE = 1.3;
+
 interface RadarNoticeProps extends RadarProps, LocationProps {
   viewport: Viewport;
 }
@@ -30,19 +33,36 @@ export function RadarNotice({radar, location, viewport}: RadarNoticeProps): Reac
   const {time, area} = newestFrame;
   const formatMessage = (reason: string): string => `${reason} — last image ${formatClockTime(time, timeFormat)}`;
   if (!isOnline) {
-    return <Notice icon="cloud-offline-outline" message={formatMessage('Offline')} />;
+    return <Notice maxFontScale={MAX_FONT_SCALE} icon="cloud-offline-outline" message={formatMessage('Offline')} />;
   }
   if (status === 'failed') {
     const action = {label: 'Retry', onPress: radar.retry};
-    return <Notice icon="time-outline" message={formatMessage('Radar unavailable')} action={action} />;
+    return (
+      <Notice
+        maxFontScale={MAX_FONT_SCALE}
+        icon="time-outline"
+        message={formatMessage('Radar unavailable')}
+        action={action}
+      />
+    );
   }
   if (isLoopOutdated(time, now)) {
     return (
-      <Notice icon="time-outline" message={formatMessage(status === 'loading' ? 'Updating' : 'Radar is delayed')} />
+      <Notice
+        maxFontScale={MAX_FONT_SCALE}
+        icon="time-outline"
+        message={formatMessage(status === 'loading' ? 'Updating' : 'Radar is delayed')}
+      />
     );
   }
   if (status === 'ready' && isOtherRegionVisible(area.region, viewport)) {
-    return <Notice icon="information-circle-outline" message={`Only the ${area.region.name} radar is shown`} />;
+    return (
+      <Notice
+        maxFontScale={MAX_FONT_SCALE}
+        icon="information-circle-outline"
+        message={`Only the ${area.region.name} radar is shown`}
+      />
+    );
   }
   return null;
 }

@@ -47,7 +47,7 @@ describe('the banner', () => {
     await renderApp(device);
     setAlertListFault(device, null);
 
-    await pressControl('Retry');
+    await pressControl('Retry alerts');
 
     expect(screen.getByText('Tornado Warning')).toBeOnTheScreen();
     expect(screen.queryByText(/^Alert.* unavailable/)).not.toBeOnTheScreen();

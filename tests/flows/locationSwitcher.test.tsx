@@ -2,8 +2,9 @@ import {act, screen} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
+import {listCardNames} from 'tests/support/locationActions';
 import {advanceTimers, closeApp, createDevice, renderApp, renderScenario} from 'tests/support/renderApp';
-import {chooseLocation} from 'tests/support/userActions';
+import {chooseLocation, pressControl} from 'tests/support/userActions';
 
 async function swipeHome(motion) {
   const events = [{state: State.BEGAN}, {state: State.ACTIVE}, motion, {...motion, state: State.END}];
@@ -27,6 +28,15 @@ test.each([
   await swipeHome(motion);
 
   expect(getSwitcher()).toHaveAccessibleName(expectedName);
+});
+
+test('the dropdown leads to Locations', async () => {
+  await renderScenario('overcast');
+  await pressControl(/change location/);
+
+  await pressControl('Add or edit locations');
+
+  expect(listCardNames()).toEqual(['Current location']);
 });
 
 test('the selection survives a restart', async () => {

@@ -26,7 +26,7 @@ test("a new minute, with its alert poll, renders only the observation's age", as
 
   await advanceClock(device, MINUTE_MS);
 
-  expect(listRenderedTexts()).toEqual(['Denver International Airport · 5 mi · 12 min ago']);
+  expect(listRenderedTexts()).toEqual(['Denver International Airport · 5\u00A0mi · 12\u00A0min ago']);
 });
 
 test('the arrival of the air quality renders only its card', async () => {
