@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import {memo, type PropsWithChildren, type ReactNode} from 'react';
 import type {ViewStyle} from 'react-native';
 
 import {
@@ -41,7 +41,7 @@ interface CardTitleProps extends PropsWithChildren {
 }
 
 /** `children` appear at the trailing edge. */
-export function CardTitle({title, icon, children}: CardTitleProps): ReactNode {
+export const CardTitle = memo(function CardTitle({title, icon, children}: CardTitleProps): ReactNode {
   return (
     <HorizontalStack gap={6}>
       {icon && <Icon name={icon} size={15} color="textSecondary" />}
@@ -51,4 +51,4 @@ export function CardTitle({title, icon, children}: CardTitleProps): ReactNode {
       {children}
     </HorizontalStack>
   );
-}
+});

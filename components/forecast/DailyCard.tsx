@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 
 import {Card, CardTitle} from 'components/content/Card';
 import {DividedRows} from 'components/content/ListRow';
@@ -17,7 +17,7 @@ import {getMainAmount} from 'weather/precipitationAmounts';
 
 const TITLE = '7-day forecast';
 
-function DailySkeleton(): ReactNode {
+const DailySkeleton = memo(function DailySkeleton(): ReactNode {
   return (
     <Skeleton label="the 7-day forecast" style={{marginTop: -8, marginBottom: -12}}>
       <DividedRows>
@@ -33,7 +33,7 @@ function DailySkeleton(): ReactNode {
       </DividedRows>
     </Skeleton>
   );
-}
+});
 
 export function DailyCard({location}: LocationProps): ReactNode {
   const navigation = useRootNavigation();

@@ -1,4 +1,4 @@
-import {type ReactNode, useMemo} from 'react';
+import {memo, type ReactNode, useDeferredValue, useMemo} from 'react';
 
 import {Card, CardTitle} from 'components/content/Card';
 import {Skeleton, SkeletonBlock} from 'components/content/Skeleton';
@@ -18,7 +18,7 @@ import {getSummary} from 'weather/summary';
 
 const TITLE = 'Hourly forecast';
 
-function HourlySkeleton(): ReactNode {
+const HourlySkeleton = memo(function HourlySkeleton(): ReactNode {
   return (
     <Skeleton label="the hourly forecast" justify="flex-end" style={{height: HOURLY_STRIP_HEIGHT + 13}}>
       <HorizontalStack justify="space-between">
@@ -32,7 +32,7 @@ function HourlySkeleton(): ReactNode {
       </HorizontalStack>
     </Skeleton>
   );
-}
+});
 
 export function HourlyCard({location}: LocationProps): ReactNode {
   const {hours, ...state} = useHourlyForecast(location);
@@ -40,6 +40,8 @@ export function HourlyCard({location}: LocationProps): ReactNode {
   const now = useNow(HOUR_MS);
   const units = useUnits();
   const timeFormat = useTimeFormat(location);
+  // The hourly and daily forecasts arrive together. Two short renders keep the screen responsive.
+  const hasRenderedHours = useDeferredValue(state.status === 'ready');
   const summary = useMemo(
     () => getSummary({hourly: hours, grid, now, units, timeFormat}),
     [hours, grid, now, units, timeFormat],
@@ -53,7 +55,7 @@ export function HourlyCard({location}: LocationProps): ReactNode {
       ) : (
         <CardTitle icon="time-outline" title={TITLE} />
       )}
-      {state.status === 'ready' ? (
+      {state.status === 'ready' && hasRenderedHours ? (
         <>
           <Divider />
           <HourlyStrip location={location} hours={hours} />

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 
 import {Skeleton, SkeletonBlock} from 'components/content/Skeleton';
 
@@ -7,7 +7,7 @@ interface ScaleCardSkeletonProps {
 }
 
 /** Stands for a value, its scale bar and the lines below it. */
-export function ScaleCardSkeleton({label}: ScaleCardSkeletonProps): ReactNode {
+export const ScaleCardSkeleton = memo(function ScaleCardSkeleton({label}: ScaleCardSkeletonProps): ReactNode {
   return (
     <Skeleton label={label} gap={12} style={{height: 112, paddingTop: 4}}>
       <SkeletonBlock width="60%" height={26} />
@@ -16,4 +16,4 @@ export function ScaleCardSkeleton({label}: ScaleCardSkeletonProps): ReactNode {
       <SkeletonBlock width="65%" height={12} />
     </Skeleton>
   );
-}
+});

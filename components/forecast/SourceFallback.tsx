@@ -8,9 +8,9 @@ interface SourceFallbackProps extends SourceState, PropsWithChildren {
   subject: string;
 }
 
-/** The body of a card whose source has nothing to show. `children` are its skeleton. */
+/** The body of a card whose source has nothing to show yet. `children` are its skeleton. */
 export function SourceFallback({subject, status, retry, children}: SourceFallbackProps): ReactNode {
-  if (status === 'loading') {
+  if (status === 'loading' || status === 'ready') {
     return children;
   }
   if (status === 'noForecast') {

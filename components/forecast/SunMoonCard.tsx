@@ -1,4 +1,4 @@
-import {memo, type ReactNode} from 'react';
+import {memo, type ReactNode, useDeferredValue} from 'react';
 
 import {MoonDisc} from 'components/artwork/MoonDisc';
 import {Card, CardTitle} from 'components/content/Card';
@@ -106,10 +106,12 @@ export function SunMoonCard({location}: LocationProps): ReactNode {
   const timeFormat = useTimeFormat(location);
   // The times are computed on the device, but their time zone comes from the point lookup that the forecast awaits.
   const {statusWithoutData, retry} = useSource(location, 'forecast');
+  // The forecast request leaves after the render that the point lookup causes, so that render stays short.
+  const hasRenderedArea = useDeferredValue(location.area !== null);
   return (
     <Card>
       <CardTitle icon="sunny-outline" title={TITLE} />
-      {location.coordinates && location.area ? (
+      {location.coordinates && location.area && hasRenderedArea ? (
         <SunMoonDetails coordinates={location.coordinates} timeFormat={timeFormat} />
       ) : (
         <SourceFallback subject={TITLE} status={statusWithoutData} retry={retry}>

@@ -76,8 +76,7 @@ export function LocationPager({locations, selectedIndex, onSelect}: LocationPage
   return (
     <GestureDetector gesture={swipe}>
       <View collapsable={false} style={styles.viewport}>
-        <Animated.View
-          style={[{flex: 1, width: width * locations.length, pointerEvents: isSwiping ? 'none' : 'auto'}, trackStyle]}>
+        <Animated.View style={[{flex: 1, width: width * locations.length}, trackStyle]}>
           {locations.map(
             (location, index) =>
               (index === paintedIndex || Math.abs(index - selectedIndex) <= (isSwiping ? 1 : 0)) && (
