@@ -18,7 +18,16 @@ module.exports = defineConfig(
         {property: 'toSorted', message: 'Hermes lacks toSorted. Use [...items].sort().'},
         {object: 'Array', property: 'fromAsync', message: 'Hermes lacks Array.fromAsync.'},
         {object: 'RegExp', property: 'escape', message: 'Hermes lacks RegExp.escape.'},
-        ...['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Segmenter'].map(property => ({
+        ...[
+          'RelativeTimeFormat',
+          'PluralRules',
+          'ListFormat',
+          'Segmenter',
+          'Locale',
+          'DisplayNames',
+          'DurationFormat',
+          'supportedValuesOf',
+        ].map(property => ({
           object: 'Intl',
           property,
           message: `Hermes lacks Intl.${property}.`,

@@ -6,11 +6,11 @@ import {useIsScreenVisible} from 'hooks/useIsScreenVisible';
 import {useLocations} from 'hooks/useLocations';
 import {type ManualRefresh, reportRefreshFailure, useRefreshControl} from 'hooks/useRefresh';
 import {useRuntime} from 'hooks/useRuntime';
-import {ALERT_SOURCES, refreshWeather} from 'network/queries/refresh';
+import {ALERT_SOURCES, pollWeather, refreshWeather} from 'network/queries/refresh';
 import type {SourceName} from 'types/snapshot';
 import {MINUTE_MS} from 'utils/time';
 
-const CARD_SOURCES: readonly SourceName[] = [...ALERT_SOURCES, 'forecast', 'hourly', 'observation'];
+const CARD_SOURCES: readonly SourceName[] = ['forecast', 'hourly', 'observation'];
 /** Each location sends up to five requests at once, and the service limits the rate of each client. */
 const MAX_CONCURRENT_LOCATIONS = 3;
 const POLL_INTERVAL_MS = MINUTE_MS;
@@ -32,15 +32,19 @@ export function useLocationListRefresh(): LocationListRefresh {
 
   async function refreshCards(trigger: 'focus' | 'poll' | 'pull'): Promise<void> {
     const refreshes = locationIds.map(locationId =>
-      semaphore.runExclusive(() => {
+      semaphore.runExclusive(async () => {
         setQueuedIds(ids => ids.filter(id => id !== locationId));
-        return refreshWeather(runtime, locationId, {sources: CARD_SOURCES, isForced: trigger === 'pull'});
+        if (trigger === 'poll') {
+          await pollWeather(runtime, locationId, {weatherSources: CARD_SOURCES});
+          return {hasFailed: false};
+        }
+        return refreshWeather(runtime, locationId, {
+          sources: [...ALERT_SOURCES, ...CARD_SOURCES],
+          isForced: trigger === 'pull',
+        });
       }),
     );
-    const results = await Promise.all(refreshes);
-    if (trigger !== 'poll') {
-      reportRefreshFailure(runtime, results, 'Some locations could not be refreshed.');
-    }
+    reportRefreshFailure(runtime, await Promise.all(refreshes), 'Some locations could not be refreshed.');
   }
 
   const handleFocus = useEffectEvent(() => void refreshCards('focus'));

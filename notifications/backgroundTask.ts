@@ -12,6 +12,7 @@ export async function runBackgroundTask(runtime: Runtime): Promise<void> {
   // A process that was in the foreground still holds the position. Background work uses only the stored zone codes.
   if (!runtime.services.lifecycle.isForeground()) {
     updateLocation(runtime.storage.locations, CURRENT_LOCATION_ID, UNKNOWN_POSITION);
+    runtime.position.setState({readAt: null});
   }
   await Promise.all([updateAlertDelivery(runtime), refreshBriefings(runtime)]);
   await runtime.storage.flush();

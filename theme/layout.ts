@@ -9,3 +9,5 @@ export const TAB_BAR_HEIGHT = 56;
 
 /** For elements that float above other content. */
 export const FLOATING_SHADOW = '0 4px 16px rgba(11, 21, 38, 0.16)';
+/** For the selected segment of a control. */
+export const THUMB_SHADOW = '0 1px 3px rgba(11, 21, 38, 0.18)';

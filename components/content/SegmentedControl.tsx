@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {HorizontalStack, Touchable} from 'components/core';
 import {Typography} from 'components/text';
 import {useServices} from 'hooks/useRuntime';
-import {useTheme} from 'theme';
+import {THUMB_SHADOW, useTheme} from 'theme';
 
 export interface Segment<Value> {
   value: Value;
@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   track: {position: 'absolute', left: 0, right: 0, top: 4, bottom: 4, borderRadius: 10},
   segment: {paddingVertical: 6},
   thumb: {borderRadius: 8, paddingHorizontal: 10, paddingVertical: 6},
-  selectedThumb: {boxShadow: '0 1px 3px rgba(11, 21, 38, 0.18)'},
+  selectedThumb: {boxShadow: THUMB_SHADOW},
 });

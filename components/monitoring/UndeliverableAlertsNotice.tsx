@@ -14,7 +14,7 @@ export function UndeliverableAlertsNotice(): ReactNode {
     return <BlockedAlertsNotice />;
   }
   if (isCurrentLocationPaused) {
-    const message = 'Alerts for your current location cannot be delivered without location access.';
+    const message = 'Alerts cannot follow your current location without location access.';
     const action = {label: 'Review', onPress: () => navigation.navigate('AlertNotifications')};
     return <Notice tone="danger" icon="navigate-outline" message={message} action={action} />;
   }

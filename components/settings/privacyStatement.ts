@@ -20,7 +20,7 @@ export const STORAGE_TOPICS: PrivacyTopic[] = [
     title: 'Your current location',
     paragraphs: [
       'Your position is read only while Fairvane is open. Its coordinates stay in memory and are never saved.',
-      'So that offline weather and alerts work, Fairvane does save the general area: the nearest town, the zone and county codes, the forecast office, the time zone and the last weather, which names its station. A move replaces them. If you turn location access off, they are erased the next time you open Fairvane. If you monitor your current location and only a one-time permission has run out, its zone and county codes are kept, so that its alerts continue.',
+      'So that offline weather and alerts work, Fairvane does save the general area: the nearest town, the zone and county codes, the forecast office, the time zone and the last weather, which names its station. A move replaces them. If you turn location access off, they are erased the next time you open Fairvane. While you monitor your current location, its last zone and county codes can be kept even then, so that its alerts continue. Turn off Monitor alerts to erase them.',
     ],
   },
   {

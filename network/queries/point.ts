@@ -5,6 +5,7 @@ import type {Runtime} from 'runtime';
 import {findLocation, updateLocation} from 'storage/locations';
 import type {Coordinates, ForecastPoint, GridCell, SavedLocation} from 'types/location';
 import {DAY_MS, isFresh} from 'utils/time';
+import {isInsideWarnedPolygon} from 'weather/alerts/warnedArea';
 
 const POINT_MAX_AGE_MS = DAY_MS;
 
@@ -35,13 +36,19 @@ function hasLeftArea({area}: SavedLocation, point: ForecastPoint | null): boolea
   return area !== null && (area.zones.forecastZone !== zones?.forecastZone || area.zones.county !== zones.county);
 }
 
-/** Keeps the alerts that have already arrived for the new coordinates. */
-function discardPreviousWeather(runtime: Runtime, {id, coordinates}: SavedLocation): void {
+/** Keeps the alerts that have already arrived for `coordinates`, and the earlier ones whose polygon contains them. */
+function discardPreviousWeather(runtime: Runtime, id: string, coordinates: Coordinates): void {
+  const {snapshots} = runtime.storage;
+  const storedAlerts = snapshots.read(id, 'pointAlerts');
   const pointAlerts = runtime.queryClient
     .getQueryCache()
     .find({queryKey: getSourceQueryKey(id, 'pointAlerts', coordinates)});
   // With no data update, the query holds only the stored snapshot, which belongs to the previous area.
   discardWeather(runtime, id, query => query !== pointAlerts || query.state.dataUpdateCount === 0);
+  const coveringAlerts = storedAlerts?.data.filter(alert => isInsideWarnedPolygon(alert, coordinates)) ?? [];
+  if (storedAlerts && coveringAlerts.length > 0) {
+    snapshots.write(id, 'pointAlerts', {...storedAlerts, data: coveringAlerts});
+  }
 }
 
 /** Looks up the point of a location and stores the result in its record. */
@@ -60,7 +67,7 @@ async function updatePoint(runtime: Runtime, locationId: string, maxAgeMs: numbe
   }
   const isFirstLookup = location.pointCheckedAt === null;
   if (isFirstLookup && hasLeftArea(location, point)) {
-    discardPreviousWeather(runtime, location);
+    discardPreviousWeather(runtime, locationId, coordinates);
   }
   // For unchanged coordinates, a 404 or a null grid is a fault of the service. It must not end monitoring or forecasts.
   const fallback = isFirstLookup ? {area: null, grid: null} : location;

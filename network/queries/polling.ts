@@ -2,19 +2,13 @@ import {updatePosition} from 'network/queries/position';
 import {pollWeather} from 'network/queries/refresh';
 import type {Runtime} from 'runtime';
 import type {Unsubscribe} from 'services/deviceServices';
-import {findLocation} from 'storage/locations';
-import {CURRENT_LOCATION_ID} from 'types/location';
 import {isFresh, MINUTE_MS} from 'utils/time';
 
 const POLL_INTERVAL_MS = MINUTE_MS;
 /** A weather source whose refresh failed is requested again on every fifth poll. */
 const POLLS_PER_RETRY = 5;
 
-function isCurrentLocationMonitored({storage}: Runtime): boolean {
-  return findLocation(storage.locations, CURRENT_LOCATION_ID)?.monitorAlerts ?? false;
-}
-
-/** Polls the weather of a location, and the position while the current location is on screen or monitored. */
+/** Polls the weather of a location, and the position, on which other screens' alerts for the current location depend. */
 export function startPolling(runtime: Runtime, locationId: string): Unsubscribe {
   const {clock} = runtime.services;
   let lastPollTime = clock.getTime();
@@ -26,8 +20,6 @@ export function startPolling(runtime: Runtime, locationId: string): Unsubscribe 
     lastPollTime = clock.getTime();
     pollCount += 1;
     void pollWeather(runtime, locationId, {retriesFailures: pollCount % POLLS_PER_RETRY === 0});
-    if (locationId === CURRENT_LOCATION_ID || isCurrentLocationMonitored(runtime)) {
-      void updatePosition(runtime, 'poll');
-    }
+    void updatePosition(runtime, 'poll');
   });
 }

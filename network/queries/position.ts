@@ -5,6 +5,7 @@ import type {PermissionStatus, Position} from 'services/deviceServices';
 import {findLocation, UNKNOWN_POSITION, updateLocation} from 'storage/locations';
 import {CURRENT_LOCATION_ID} from 'types/location';
 import {getDistanceKm, roundCoordinates} from 'utils/coordinates';
+import {clampValue} from 'utils/math';
 import {isFresh, MINUTE_MS, SECOND_MS} from 'utils/time';
 import {rejectAfterTimeout} from 'utils/timeout';
 import {getLastKnownZones} from 'weather/savedLocation';
@@ -30,7 +31,7 @@ function discardCurrentArea(runtime: Runtime, {keepsMonitoring}: {keepsMonitorin
 
 function getRefreshOptions({storage}: Runtime, hasMoved: boolean, trigger: PositionTrigger): RefreshOptions {
   if (trigger === 'poll') {
-    return {sources: ALERT_SOURCES, isForced: hasMoved};
+    return {sources: hasMoved ? ALERT_SOURCES : [], isForced: hasMoved};
   }
   const isSelected = storage.settings.getState().selectedLocationId === CURRENT_LOCATION_ID;
   // With no sources, the point lookup still runs, because monitoring follows its zone codes.
@@ -42,7 +43,8 @@ function applyPosition(runtime: Runtime, position: Position, trigger: PositionTr
   const coordinates = roundCoordinates(position.coordinates);
   const previousCoordinates = findLocation(locations, CURRENT_LOCATION_ID)?.coordinates;
   const distanceKm = previousCoordinates ? getDistanceKm(previousCoordinates, coordinates) : 0;
-  const hasMoved = distanceKm >= MIN_MOVE_KM;
+  // A difference within the position's own error does not show a move.
+  const hasMoved = distanceKm >= clampValue(position.errorKm, MIN_MOVE_KM, MAX_SAME_AREA_KM);
   if (distanceKm > MAX_SAME_AREA_KM) {
     discardCurrentArea(runtime, {keepsMonitoring: true});
   }

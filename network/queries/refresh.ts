@@ -86,12 +86,21 @@ export async function refreshWeather(
  * not alternate between loading and failed. A source whose last refresh failed is requested only with
  * `retriesFailures`, so that an outage does not use up the rate limit that the alerts need.
  */
-export async function pollWeather(runtime: Runtime, locationId: string, {retriesFailures = false} = {}): Promise<void> {
+export async function pollWeather(
+  runtime: Runtime,
+  locationId: string,
+  {weatherSources = getWeatherSources(runtime), retriesFailures = false} = {},
+): Promise<void> {
   const location = findLocation(runtime.storage.locations, locationId);
-  if (!location || isOutsideCoverage(location)) {
+  if (!location) {
     return;
   }
-  const sources = getWeatherSources(runtime).filter(name => {
+  if (isOutsideCoverage(location)) {
+    // A spurious 404 from the point lookup must not hide the alerts for longer than one poll.
+    await refreshWeather(runtime, locationId, {sources: ALERT_SOURCES, isForced: true});
+    return;
+  }
+  const sources = weatherSources.filter(name => {
     const state = runtime.queryClient.getQueryState(getSourceQuery(runtime, location, name).queryKey);
     return state?.data !== undefined && (retriesFailures || !state.error);
   });

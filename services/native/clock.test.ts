@@ -14,3 +14,9 @@ test("the phone's time settings are read again when the app returns", () => {
 
   expect([clock.getTimeZone(), clock.is24Hour()]).toEqual(['Pacific/Guam', true]);
 });
+
+test('a time zone that is an offset becomes a name', () => {
+  getCalendars.mockReturnValue([{timeZone: 'GMT-05:00'}]);
+
+  expect(createNativeClock({subscribe: jest.fn()}).getTimeZone()).toBe('Etc/GMT+5');
+});

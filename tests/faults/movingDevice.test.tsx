@@ -5,6 +5,7 @@ import {setUpMonitoring} from 'dev/notifications/setUpNotifications';
 import {flashFloodWarning, tornadoWarning} from 'dev/providers/alerts/templates';
 import {runBackgroundTask} from 'notifications/backgroundTask';
 import {NO_ALERTS_TEXT, openAlertDetail, setAlertListFault} from 'tests/support/alertFlows';
+import {queryDayRows} from 'tests/support/homeQueries';
 import {getSubscribedCounties} from 'tests/support/notifications';
 import {
   advanceClock,
@@ -15,11 +16,14 @@ import {
   renderApp,
   resumeApp,
 } from 'tests/support/renderApp';
-import {openTab} from 'tests/support/userActions';
+import {chooseLocation, openTab} from 'tests/support/userActions';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from 'utils/time';
 
 const TULSA = {lat: 36.154, lon: -95.9928};
 const DENVER = {lat: 39.74, lon: -104.99};
+
+/** In Osage County, 7 km from Tulsa. */
+const ACROSS_THE_COUNTY_LINE = {lat: 36.2, lon: -96.05};
 
 /** The polygon of `flashFloodWarning` lies in Tulsa's county and excludes Tulsa. */
 async function renderMonitoredInTulsa(alertTemplates = []) {
@@ -92,6 +96,49 @@ test('a warning that arrives for the new position outlasts the point lookup that
 
   expect(screen.getByText('Near Denver, CO')).toBeOnTheScreen();
   expect(screen.getByText('Tornado Warning')).toBeOnTheScreen();
+});
+
+test('the position is followed while another location is on screen', async () => {
+  const device = await createDevice('fair');
+  await renderApp(device);
+  device.position.coordinates = TULSA;
+  await advanceClock(device, MINUTE_MS);
+
+  await chooseLocation(/^Current location/);
+
+  expect(screen.getByText('Near Tulsa, OK')).toBeOnTheScreen();
+});
+
+test('a coarse position within its own error does not move the monitored county', async () => {
+  const {device} = await renderMonitoredInTulsa();
+  Object.assign(device.position, {coordinates: ACROSS_THE_COUNTY_LINE, errorKm: 10});
+
+  await advanceClock(device, MINUTE_MS);
+
+  expect(getSubscribedCounties(device)).toEqual({'ios:sample-token': ['OKC143']});
+});
+
+test('a warning whose polygon still contains the device survives a county line and a failed check', async () => {
+  const {device} = await renderMonitoredInTulsa([tornadoWarning]);
+  device.position.coordinates = ACROSS_THE_COUNTY_LINE;
+  setAlertListFault(device, 'timeout');
+
+  await advanceClock(device, MINUTE_MS);
+
+  expect(getSubscribedCounties(device)).toEqual({'ios:sample-token': ['OKC113']});
+  expect(screen.getByText('Tornado Warning')).toBeOnTheScreen();
+});
+
+test('a spurious "not covered" answer is corrected by the next poll', async () => {
+  const {device} = await renderMonitoredInTulsa([tornadoWarning]);
+  await closeApp();
+  device.providers.setFault('points', '404', 1);
+  await renderApp(device);
+
+  await advanceClock(device, MINUTE_MS);
+
+  expect(screen.getByText('Tornado Warning')).toBeOnTheScreen();
+  expect(queryDayRows()).toHaveLength(7);
 });
 
 test('a pushed warning appears on Home before the next poll', async () => {

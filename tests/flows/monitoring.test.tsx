@@ -121,7 +121,7 @@ describe('Home says that alerts cannot be delivered', () => {
   test('when the monitored current location has lost location access', async () => {
     await renderScenario('monitoring-no-position');
 
-    expect(screen.getByText(/current location cannot be delivered without location access/)).toBeOnTheScreen();
+    expect(screen.getByText(/cannot follow your current location without location access/)).toBeOnTheScreen();
   });
 });
 

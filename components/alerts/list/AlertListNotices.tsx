@@ -15,7 +15,7 @@ interface AlertListNoticesProps extends LocationAlertsProps {
 }
 
 export function AlertListNotices({location, alerts, hasRows}: AlertListNoticesProps): ReactNode {
-  const lacksPosition = usePositionStatus() === 'unavailable' && location.isCurrent;
+  const positionStatus = usePositionStatus();
   const requestPosition = useRequestPosition();
   const hasActiveAlert = alerts.active.length > 0;
   return (
@@ -23,7 +23,13 @@ export function AlertListNotices({location, alerts, hasRows}: AlertListNoticesPr
       {/* Puts a gap above the first notice. Padding would also take space when there is no notice. */}
       <View />
       <UndeliverableAlertsNotice />
-      {lacksPosition && (
+      {location.isPositionUncertain && positionStatus === 'available' && (
+        <Notice
+          icon="navigate-outline"
+          message="Your position is approximate, so this list covers the whole county around it."
+        />
+      )}
+      {location.isPositionUncertain && positionStatus === 'unavailable' && (
         <Notice
           icon="navigate-outline"
           message="Can’t find your position. Showing your last known area."
