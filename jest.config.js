@@ -2,6 +2,8 @@ const {createNodeProject, createPlatformProject} = require('./tests/support/jest
 
 module.exports = {
   testTimeout: 60_000,
+  // Each screen test file leaves its copy of React Native in the worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('unit', {
       testMatch: ['<rootDir>/**/*.test.ts'],
