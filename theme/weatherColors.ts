@@ -6,7 +6,7 @@ export interface ColorPair {
 }
 
 export const ALERT_COLORS: Record<AlertCategory | 'emergency', ColorPair> = {
-  emergency: {background: '#D01884', foreground: '#FFFFFF'},
+  emergency: {background: '#B5126F', foreground: '#FFFFFF'},
   warning: {background: '#C9302B', foreground: '#FFFFFF'},
   watch: {background: '#FFB020', foreground: '#262626'},
   advisory: {background: '#FFE58F', foreground: '#262626'},

@@ -13,6 +13,8 @@ import {
   useTheme,
 } from 'theme';
 
+const MIN_SCREEN_WIDTH_FOR_INLINE_ACTION = 355;
+
 const TONES = {
   neutral: {background: 'inverse', foreground: 'onInverse'},
   info: {background: 'primaryBackground', foreground: 'onPrimaryBackground'},
@@ -37,12 +39,12 @@ export function Notice({
   maxFontScale = getMaxFontScale(TEXT_STYLES.small.fontSize),
 }: NoticeProps): ReactNode {
   const {colors} = useTheme();
-  const isLargeText = useIsLargeText();
+  const canWrapAction = useIsLargeText(MIN_SCREEN_WIDTH_FOR_INLINE_ACTION);
   const {background, foreground} = TONES[tone];
   return (
     <HorizontalStack
       justify="space-between"
-      wrap={isLargeText}
+      wrap={canWrapAction}
       style={{
         backgroundColor: colors[background],
         borderRadius: BUTTON_RADIUS,
