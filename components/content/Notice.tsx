@@ -58,7 +58,7 @@ export function Notice({
         </Typography>
       </HorizontalStack>
       {action && (
-        <Touchable aria-label={action.spokenLabel} onPress={() => action.onPress()}>
+        <Touchable aria-label={action.spokenLabel} onPress={() => action.onPress()} style={{marginLeft: 'auto'}}>
           <Typography
             variant="small"
             weight="black"
