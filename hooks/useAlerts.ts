@@ -14,7 +14,7 @@ import {type LocationAlerts, selectLocationAlerts} from 'weather/alerts/location
 import {getExactCoordinates} from 'weather/savedLocation';
 
 /** Longer than the poll interval. An older response no longer shows that there are no other alerts. */
-const MAX_CHECK_AGE_MS = 3 * MINUTE_MS;
+export const MAX_CHECK_AGE_MS = 3 * MINUTE_MS;
 
 /** Has neither coordinates nor zones, so nothing is requested or stored for it. */
 const NULL_LOCATION: SavedLocation = {
@@ -85,5 +85,5 @@ export function useAlerts(location: SavedLocation = NULL_LOCATION): AlertsResult
 
 /** Returns the state and action of a Retry button or a pull that checks the alerts again. */
 export function useAlertsRefresh(location: SavedLocation): ManualRefresh {
-  return useManualRefresh([location], ALERT_SOURCES);
+  return useManualRefresh(location, ALERT_SOURCES);
 }

@@ -28,7 +28,7 @@ export function useAutomaticRefresh(): void {
     if (!isForeground || !locationId) {
       return undefined;
     }
-    void refreshWithToast(runtime, [locationId]);
+    void refreshWithToast(runtime, locationId);
     return startPolling(runtime, locationId);
   }, [runtime, isForeground, locationId, isOnline, hasCoordinates, tempUnit]);
 }

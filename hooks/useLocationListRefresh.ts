@@ -6,14 +6,13 @@ import {useIsScreenVisible} from 'hooks/useIsScreenVisible';
 import {useLocations} from 'hooks/useLocations';
 import {type ManualRefresh, reportRefreshFailure, useRefreshControl} from 'hooks/useRefresh';
 import {useRuntime} from 'hooks/useRuntime';
+import {POLL_INTERVAL_MS} from 'network/queries/polling';
 import {ALERT_SOURCES, pollWeather, refreshWeather} from 'network/queries/refresh';
 import type {SourceName} from 'types/snapshot';
-import {MINUTE_MS} from 'utils/time';
 
 const CARD_SOURCES: readonly SourceName[] = ['forecast', 'hourly', 'observation'];
 /** Each location sends up to five requests at once, and the service limits the rate of each client. */
 const MAX_CONCURRENT_LOCATIONS = 3;
-const POLL_INTERVAL_MS = MINUTE_MS;
 
 interface LocationListRefresh extends ManualRefresh {
   /** The locations whose first refresh has not started. Their cards must not request anything themselves. */

@@ -1,20 +1,18 @@
 import {useQuery} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 
-import {useAlerts} from 'hooks/useAlerts';
+import {MAX_CHECK_AGE_MS, useAlerts} from 'hooks/useAlerts';
 import {useIsOnline} from 'hooks/useDeviceState';
 import {useNow} from 'hooks/useNow';
 import {useRuntime} from 'hooks/useRuntime';
 import {fetchPolygonWarnings} from 'network/nws/alerts';
 import type {Alert} from 'types/alert';
 import type {SavedLocation} from 'types/location';
-import {isFresh, MINUTE_MS} from 'utils/time';
+import {isFresh} from 'utils/time';
 import {selectActiveAlerts} from 'weather/alerts/activeAlerts';
 import {selectMapWarnings} from 'weather/radar/warnings';
 
 const QUERY_KEY = ['polygonWarnings'];
-/** Longer than the poll interval. */
-const MAX_RESPONSE_AGE_MS = 3 * MINUTE_MS;
 
 export interface MapWarnings {
   /** The last known warnings, highest priority first. They are complete only when the status is `ready`. */
@@ -56,7 +54,7 @@ export function useMapWarnings(location: SavedLocation, isActive: boolean): MapW
     if (!isOnline || errorUpdatedAt > dataUpdatedAt) {
       return 'failed';
     }
-    return data && isFresh(data.fetchedAt, now, MAX_RESPONSE_AGE_MS) ? 'ready' : 'loading';
+    return data && isFresh(data.fetchedAt, now, MAX_CHECK_AGE_MS) ? 'ready' : 'loading';
   }
 
   return {alerts, status: getStatus(), retry: () => void refetch()};

@@ -14,13 +14,9 @@ export function reportRefreshFailure(runtime: Runtime, results: {hasFailed: bool
   }
 }
 
-export async function refreshWithToast(
-  runtime: Runtime,
-  locationIds: string[],
-  options?: RefreshOptions,
-): Promise<void> {
-  const results = await Promise.all(locationIds.map(locationId => refreshWeather(runtime, locationId, options)));
-  reportRefreshFailure(runtime, results, 'Some weather could not be refreshed.');
+export async function refreshWithToast(runtime: Runtime, locationId: string, options?: RefreshOptions): Promise<void> {
+  const result = await refreshWeather(runtime, locationId, options);
+  reportRefreshFailure(runtime, [result], 'Some weather could not be refreshed.');
 }
 
 export interface ManualRefresh {
@@ -46,8 +42,7 @@ export function useRefreshControl(locations: SavedLocation[], reloadWeather: () 
 }
 
 /** Returns the state and action of pull to refresh, which reloads `sources` whatever their age. */
-export function useManualRefresh(locations: SavedLocation[], sources?: RefreshOptions['sources']): ManualRefresh {
+export function useManualRefresh(location: SavedLocation, sources?: RefreshOptions['sources']): ManualRefresh {
   const runtime = useRuntime();
-  const locationIds = locations.map(location => location.id);
-  return useRefreshControl(locations, () => refreshWithToast(runtime, locationIds, {sources, isForced: true}));
+  return useRefreshControl([location], () => refreshWithToast(runtime, location.id, {sources, isForced: true}));
 }

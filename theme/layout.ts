@@ -6,6 +6,8 @@ export const BUTTON_RADIUS = 12;
 export const MIN_TOUCH_SIZE = 44;
 /** Without the bottom safe area inset. */
 export const TAB_BAR_HEIGHT = 56;
+/** A narrower screen has the compact layouts. */
+export const MIN_REGULAR_SCREEN_WIDTH = 355;
 
 /** For elements that float above other content. */
 export const FLOATING_SHADOW = '0 4px 16px rgba(11, 21, 38, 0.16)';

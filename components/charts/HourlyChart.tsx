@@ -1,5 +1,5 @@
 import {type ReactNode, useMemo} from 'react';
-import {type AccessibilityActionEvent, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {createChartScale} from 'components/charts/axes';
@@ -10,6 +10,7 @@ import {type ChartSeries, findNearestPoint} from 'components/charts/chartSeries'
 import {describePoint, describeSeries} from 'components/charts/chartText';
 import {LinePlot} from 'components/charts/LinePlot';
 import {ScrubDetector} from 'components/charts/ScrubDetector';
+import {Adjustable} from 'components/core';
 import {useNow} from 'hooks/useNow';
 import {useServices} from 'hooks/useRuntime';
 import {CARD_PADDING, SCREEN_MARGIN} from 'theme';
@@ -19,7 +20,6 @@ import type {TimeFormat} from 'utils/timeFormat';
 
 /** From the edge of the screen to the content of a card, which has a 1-point border. */
 const CARD_CONTENT_INSET = SCREEN_MARGIN + 1 + CARD_PADDING;
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface HourlyChartProps {
   /** Must keep its identity while the selection changes, or each step of a drag draws the plot again. */
@@ -55,21 +55,17 @@ export function HourlyChart({series, plotHeight, timeFormat, selectedTime, onSel
     onSelect(time);
   }
 
-  function selectAdjacentPoint({nativeEvent}: AccessibilityActionEvent): void {
-    const index = series.points.indexOf(selectedPoint) + (nativeEvent.actionName === 'increment' ? 1 : -1);
+  function selectAdjacentPoint(step: number): void {
+    const index = series.points.indexOf(selectedPoint) + step;
     onSelect((series.points[index] ?? selectedPoint).time);
   }
 
   return (
     <ScrubDetector testID={`${series.name} drag`} onTouch={x => onSelect(getTimeAt(x))} onDrag={followDrag}>
-      <View
-        accessible
-        // The `slider` role does not give a view the adjustable trait on iOS.
-        accessibilityRole="adjustable"
+      <Adjustable
         aria-label={label}
         aria-valuetext={spellOutUnits(readout)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={selectAdjacentPoint}
+        onStep={selectAdjacentPoint}
         style={{paddingBottom: timeAxisHeight}}>
         <View importantForAccessibility="no-hide-descendants" style={{pointerEvents: 'none'}}>
           <ChartReadout
@@ -84,7 +80,7 @@ export function HourlyChart({series, plotHeight, timeFormat, selectedTime, onSel
             <ChartCursor series={series} scale={scale} point={selectedPoint} />
           </View>
         </View>
-      </View>
+      </Adjustable>
     </ScrubDetector>
   );
 }

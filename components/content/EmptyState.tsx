@@ -1,15 +1,14 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {Icon, type IconName, VerticalStack} from 'components/core';
 import {Typography} from 'components/text';
 import {type ColorName, useTheme} from 'theme';
-
-/** The size of the artwork inside the circle. */
-export const ILLUSTRATION_SIZE = 92;
+import type {ConditionCode} from 'types/condition';
 
 interface EmptyStateProps extends PropsWithChildren {
-  illustration: ReactNode;
+  illustration: ConditionCode;
   badge: IconName;
   badgeColor?: ColorName;
   title: string;
@@ -29,7 +28,7 @@ export function EmptyState({
   return (
     <VerticalStack gap={20} justify="center" style={styles.container}>
       <View aria-hidden style={[styles.circle, styles.illustration, {backgroundColor: colors.primaryBackground}]}>
-        {illustration}
+        <ConditionIcon condition={illustration} size={92} />
         <View style={[styles.circle, styles.badge, {backgroundColor: colors.surface}]}>
           <Icon name={badge} size={28} color={badgeColor} />
         </View>

@@ -8,12 +8,11 @@ import {
   CARD_PADDING,
   type ColorName,
   getMaxFontScale,
+  MIN_REGULAR_SCREEN_WIDTH,
   TEXT_STYLES,
   useIsLargeText,
   useTheme,
 } from 'theme';
-
-const MIN_SCREEN_WIDTH_FOR_INLINE_ACTION = 355;
 
 const TONES = {
   neutral: {background: 'inverse', foreground: 'onInverse'},
@@ -39,7 +38,7 @@ export function Notice({
   maxFontScale = getMaxFontScale(TEXT_STYLES.small.fontSize),
 }: NoticeProps): ReactNode {
   const {colors} = useTheme();
-  const canWrapAction = useIsLargeText(MIN_SCREEN_WIDTH_FOR_INLINE_ACTION);
+  const canWrapAction = useIsLargeText(MIN_REGULAR_SCREEN_WIDTH);
   const {background, foreground} = TONES[tone];
   return (
     <HorizontalStack

@@ -1,3 +1,4 @@
+export * from 'components/core/Adjustable';
 export * from 'components/core/Divider';
 export * from 'components/core/Icon';
 export * from 'components/core/ScreenStatusBar';

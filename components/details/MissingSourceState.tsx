@@ -1,8 +1,7 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 
-import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {Button} from 'components/content/Button';
-import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import {EmptyState} from 'components/content/EmptyState';
 import type {IconName} from 'components/core';
 import type {SourceState} from 'hooks/useSource';
 
@@ -15,7 +14,7 @@ interface RetryStateProps {
 
 export function RetryState({retry, ...props}: RetryStateProps): ReactNode {
   return (
-    <EmptyState illustration={<ConditionIcon condition="ovc" size={ILLUSTRATION_SIZE} />} {...props}>
+    <EmptyState illustration="ovc" {...props}>
       <Button label="Retry" onPress={retry} />
     </EmptyState>
   );

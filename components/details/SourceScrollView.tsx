@@ -10,7 +10,7 @@ type SourceScrollViewProps = PropsWithChildren<LocationProps & Pick<RefreshOptio
 
 /** A column of cards whose pull to refresh reloads `sources`. */
 export function SourceScrollView({location, sources, children}: SourceScrollViewProps): ReactNode {
-  const manualRefresh = useManualRefresh([location], sources);
+  const manualRefresh = useManualRefresh(location, sources);
   return (
     <DetailScrollView testID="source-scroll-view" refreshControl={<PullToRefresh {...manualRefresh} />}>
       {children}

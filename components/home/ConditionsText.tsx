@@ -7,18 +7,16 @@ import {Typography} from 'components/text';
 import {useCurrentConditions} from 'hooks/useCurrentConditions';
 import {useForecastDays} from 'hooks/useForecastDays';
 import {useSetting} from 'hooks/useSettings';
-import {useIsLargeText} from 'theme';
+import {MIN_REGULAR_SCREEN_WIDTH, useIsLargeText} from 'theme';
 import {joinParts, spellOutUnits} from 'utils/text';
 import {formatTemperature} from 'weather/format';
-
-const MIN_SCREEN_WIDTH_FOR_FULL_SIZE = 355;
 
 /** The large temperature and the two lines below it. */
 export function ConditionsText({location}: LocationProps): ReactNode {
   const {conditions, isLoading} = useCurrentConditions(location);
   const [today] = useForecastDays(location).days;
   const tempUnit = useSetting('tempUnit');
-  const isCompact = useIsLargeText(MIN_SCREEN_WIDTH_FOR_FULL_SIZE);
+  const isCompact = useIsLargeText(MIN_REGULAR_SCREEN_WIDTH);
 
   if (isLoading) {
     return (

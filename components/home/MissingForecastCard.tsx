@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 
-import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {Button} from 'components/content/Button';
 import {Card} from 'components/content/Card';
-import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import {EmptyState} from 'components/content/EmptyState';
 import type {MissingForecastReason} from 'hooks/useMissingForecastReason';
 
 const STATES = {
@@ -27,7 +26,7 @@ interface MissingForecastCardProps {
 export function MissingForecastCard({reason, onRetry}: MissingForecastCardProps): ReactNode {
   return (
     <Card style={{paddingHorizontal: 0, paddingVertical: 0}}>
-      <EmptyState illustration={<ConditionIcon condition="ovc" size={ILLUSTRATION_SIZE} />} {...STATES[reason]}>
+      <EmptyState illustration="ovc" {...STATES[reason]}>
         <Button label="Retry" onPress={onRetry} />
       </EmptyState>
     </Card>

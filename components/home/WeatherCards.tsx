@@ -13,9 +13,7 @@ import {MissingForecastCard} from 'components/home/MissingForecastCard';
 import type {LocationProps} from 'components/locations/locationProps';
 import {MonitoringOfferCard} from 'components/monitoring/MonitoringOfferCard';
 import {useMissingForecastReason} from 'hooks/useMissingForecastReason';
-import {CARD_GAP, useIsLargeText} from 'theme';
-
-const MIN_SCREEN_WIDTH_FOR_COLUMNS = 355;
+import {CARD_GAP, MIN_REGULAR_SCREEN_WIDTH, useIsLargeText} from 'theme';
 
 const ForecastCards = memo(function ForecastCards({location}: LocationProps): ReactNode {
   return (
@@ -35,7 +33,7 @@ interface DetailCardsProps extends LocationProps {
 }
 
 const DetailCards = memo(function DetailCards({location, hasStations}: DetailCardsProps): ReactNode {
-  const isStacked = useIsLargeText(MIN_SCREEN_WIDTH_FOR_COLUMNS);
+  const isStacked = useIsLargeText(MIN_REGULAR_SCREEN_WIDTH);
   const columnStyle = !isStacked && {flex: 1};
   return (
     <>

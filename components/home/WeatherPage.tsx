@@ -33,7 +33,7 @@ export interface PageProps extends LocationProps {
 export function WeatherPage({location, isActive}: PageProps): ReactNode {
   const {colors} = useTheme();
   const [topBarHeight, setTopBarHeight] = useState(useSafeAreaInsets().top + ESTIMATED_TOP_BAR_HEIGHT);
-  const manualRefresh = useManualRefresh([location]);
+  const manualRefresh = useManualRefresh(location);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   return (

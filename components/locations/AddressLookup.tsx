@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {Card} from 'components/content/Card';
-import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import {EmptyState} from 'components/content/EmptyState';
 import {ButtonRow, RowGroup} from 'components/content/ListRow';
 import {Notice} from 'components/content/Notice';
 import {Skeleton, SkeletonBlock} from 'components/content/Skeleton';
@@ -21,12 +20,7 @@ function NoMatchState({title, message}: NoMatchStateProps): ReactNode {
   // The wrapper keeps the state at the top, so that it does not move with the keyboard.
   return (
     <View>
-      <EmptyState
-        illustration={<ConditionIcon condition="ovc" size={ILLUSTRATION_SIZE} />}
-        badge="search"
-        title={title}
-        message={message}
-      />
+      <EmptyState illustration="ovc" badge="search" title={title} message={message} />
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 
-import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {Button} from 'components/content/Button';
-import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import {EmptyState} from 'components/content/EmptyState';
 import {NOT_COVERED_MESSAGE} from 'components/locations/locationText';
 import {SearchCityButton} from 'components/locations/SearchCityButton';
 import type {LocationProblem} from 'hooks/useLocationProblem';
@@ -20,7 +19,7 @@ export function LocationProblemState({problem}: LocationProblemStateProps): Reac
     case 'noLocation':
       return (
         <EmptyState
-          illustration={<ConditionIcon condition="sct" size={ILLUSTRATION_SIZE} />}
+          illustration="sct"
           badge="location"
           title="Choose a location"
           message="Search for a city, or let Fairvane use your location to fetch the weather.">
@@ -31,7 +30,7 @@ export function LocationProblemState({problem}: LocationProblemStateProps): Reac
     case 'notCovered':
       return (
         <EmptyState
-          illustration={<ConditionIcon condition="ovc" size={ILLUSTRATION_SIZE} />}
+          illustration="ovc"
           badge="earth"
           title={NOT_COVERED_MESSAGE}
           message="The National Weather Service has no forecast for this place.">
@@ -41,7 +40,7 @@ export function LocationProblemState({problem}: LocationProblemStateProps): Reac
     case 'noPosition':
       return (
         <EmptyState
-          illustration={<ConditionIcon condition="fog" size={ILLUSTRATION_SIZE} />}
+          illustration="fog"
           badge="navigate"
           title="Can’t find your position"
           message="Check that location services are on, or search for your city.">

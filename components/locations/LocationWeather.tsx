@@ -14,12 +14,9 @@ import {useAlerts} from 'hooks/useAlerts';
 import {useCurrentConditions} from 'hooks/useCurrentConditions';
 import {useSetting} from 'hooks/useSettings';
 import {useSky} from 'hooks/useSky';
-import {CARD_PADDING, useIsLargeText} from 'theme';
+import {CARD_PADDING, MIN_REGULAR_SCREEN_WIDTH, useIsLargeText} from 'theme';
 import {joinParts, spellOutUnits} from 'utils/text';
 import {formatTemperature} from 'weather/format';
-
-/** Beside a three-digit temperature on a narrower screen, the icon leaves too little room for the name. */
-const MIN_SCREEN_WIDTH_FOR_ICON = 355;
 
 /** The name, local time, conditions and alert status of a location, on its sky. */
 export function LocationWeather({location}: LocationProps): ReactNode {
@@ -28,7 +25,8 @@ export function LocationWeather({location}: LocationProps): ReactNode {
   const [topColor, middleColor] = gradient;
   const alerts = useAlerts(location);
   const isStacked = useIsLargeText();
-  const isNarrow = useIsLargeText(MIN_SCREEN_WIDTH_FOR_ICON);
+  const isNarrow = useIsLargeText(MIN_REGULAR_SCREEN_WIDTH);
+  // Beside a three-digit temperature on a narrow screen, the icon leaves too little room for the name.
   const hasIcon = conditions !== null && (isStacked || !isNarrow);
   const temperatureText = formatTemperature(conditions?.tempF ?? null, useSetting('tempUnit'));
   const {detailLines, rangeText, spokenRangeText} = useLocationCardText(location);

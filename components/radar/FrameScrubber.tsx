@@ -2,9 +2,8 @@ import Slider from '@react-native-community/slider';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {Adjustable} from 'components/core';
 import {MIN_TOUCH_SIZE, useTheme} from 'theme';
-
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface FrameScrubberProps {
   index: number;
@@ -20,13 +19,7 @@ export function FrameScrubber({index, frameCount, valueText, onDragStart, onSeek
   const {colors} = useTheme();
   const lastIndex = frameCount - 1;
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label="Radar time"
-      aria-valuetext={valueText}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({nativeEvent}) => onSeek(index + (nativeEvent.actionName === 'increment' ? 1 : -1))}>
+    <Adjustable aria-label="Radar time" aria-valuetext={valueText} onStep={step => onSeek(index + step)}>
       {/* The native slider would announce a percentage. */}
       <View aria-hidden>
         <Slider
@@ -42,6 +35,6 @@ export function FrameScrubber({index, frameCount, valueText, onDragStart, onSeek
           style={{height: MIN_TOUCH_SIZE}}
         />
       </View>
-    </View>
+    </Adjustable>
   );
 }

@@ -1,9 +1,8 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {Button} from 'components/content/Button';
-import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import {EmptyState} from 'components/content/EmptyState';
 import {TabScrollView} from 'components/content/Screen';
 import type {LocationProps} from 'components/locations/locationProps';
 import {RadarTopBar, TOP_BAR_MARGIN} from 'components/radar/RadarTopBar';
@@ -27,7 +26,7 @@ export function NoMapState(): ReactNode {
   const {system} = useServices();
   return (
     <EmptyState
-      illustration={<ConditionIcon condition="rain" size={ILLUSTRATION_SIZE} />}
+      illustration="rain"
       badge="map"
       title="No map in this version"
       message="You can still see the radar on the National Weather Service’s website.">
@@ -40,7 +39,7 @@ export function NoRegionState(): ReactNode {
   const navigation = useRootNavigation();
   return (
     <EmptyState
-      illustration={<ConditionIcon condition="ovc" size={ILLUSTRATION_SIZE} />}
+      illustration="ovc"
       badge="radio"
       title="No radar for this location"
       message="The National Weather Service has no radar images of this area.">
@@ -52,7 +51,7 @@ export function NoRegionState(): ReactNode {
 export function LocatingState(): ReactNode {
   return (
     <EmptyState
-      illustration={<ConditionIcon condition="rain_showers" size={ILLUSTRATION_SIZE} />}
+      illustration="rain_showers"
       badge="locate"
       title="Finding your position…"
       message="The radar opens as soon as your phone knows where you are."

@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
 
-import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {BriefingCard} from 'components/briefing/BriefingCard';
 import {LIMIT_MESSAGE} from 'components/briefing/briefingText';
 import {DeliveryNotice} from 'components/briefing/DeliveryNotice';
 import {AddButton} from 'components/content/AddButton';
 import {Button} from 'components/content/Button';
-import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import {EmptyState} from 'components/content/EmptyState';
 import {Notice} from 'components/content/Notice';
 import {TabScreen, TabScrollView} from 'components/content/Screen';
 import {LocationProblemState} from 'components/locations/LocationProblemState';
@@ -27,7 +26,7 @@ function NoBriefingsState({onAdd}: NoBriefingsStateProps): ReactNode {
   }
   return (
     <EmptyState
-      illustration={<ConditionIcon condition="few" size={ILLUSTRATION_SIZE} />}
+      illustration="few"
       badge="alarm"
       title="No briefings yet"
       message="Pick a time and a place, and get the forecast as a notification every day.">

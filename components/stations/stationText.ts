@@ -1,8 +1,8 @@
 import type {Observation} from 'types/observation';
 import type {Units} from 'types/settings';
+import {convertObservation} from 'weather/currentConditions';
 import {formatTemperature} from 'weather/format';
-import {convertCToF} from 'weather/units';
 
-export function formatObservedTemperature({tempC}: Observation, tempUnit: Units['tempUnit']): string {
-  return formatTemperature(tempC === null ? null : convertCToF(tempC), tempUnit);
+export function formatObservedTemperature(observation: Observation, tempUnit: Units['tempUnit']): string {
+  return formatTemperature(convertObservation(observation).tempF, tempUnit);
 }

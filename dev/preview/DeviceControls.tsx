@@ -11,7 +11,7 @@ import {MINUTE_MS} from 'utils/time';
 /** Stands in for pull to refresh, which a browser lacks. */
 async function refreshSelectedLocation(device: FakeDevice): Promise<void> {
   const runtime = await loadRuntime(device);
-  await refreshWithToast(runtime, [runtime.storage.settings.getState().selectedLocationId], {isForced: true});
+  await refreshWithToast(runtime, runtime.storage.settings.getState().selectedLocationId, {isForced: true});
 }
 
 interface DeviceControlsProps {

@@ -4,7 +4,7 @@ import type {Runtime} from 'runtime';
 import type {Unsubscribe} from 'services/deviceServices';
 import {isFresh, MINUTE_MS} from 'utils/time';
 
-const POLL_INTERVAL_MS = MINUTE_MS;
+export const POLL_INTERVAL_MS = MINUTE_MS;
 /** A weather source whose refresh failed is requested again on every fifth poll. */
 const POLLS_PER_RETRY = 5;
 

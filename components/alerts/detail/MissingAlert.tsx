@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
 
 import {AlertTopBar} from 'components/alerts/detail/AlertTopBar';
-import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {Button} from 'components/content/Button';
 import {Card} from 'components/content/Card';
-import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import {EmptyState} from 'components/content/EmptyState';
 import {DetailScrollView} from 'components/content/Screen';
 import {Skeleton, SkeletonBlock} from 'components/content/Skeleton';
 import {useShowAlertList} from 'hooks/useAlertNavigation';
@@ -72,9 +71,7 @@ export function MissingAlert({status, location, onRetry}: MissingAlertProps): Re
         {status === 'loading' ? (
           <AlertSkeleton />
         ) : (
-          <EmptyState
-            illustration={<ConditionIcon condition="fog" size={ILLUSTRATION_SIZE} />}
-            {...FAILURE_STATES[status]}>
+          <EmptyState illustration="fog" {...FAILURE_STATES[status]}>
             <Button label="Retry" onPress={onRetry} />
             <Button variant="outlined" label="See current alerts" onPress={showAlertList} />
           </EmptyState>

@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 
 import type {LocationAlertsProps} from 'components/alerts/locationAlertsProps';
-import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {Button} from 'components/content/Button';
-import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import {EmptyState} from 'components/content/EmptyState';
 import {useAlertsRefresh} from 'hooks/useAlerts';
 import {useLastCheckText} from 'hooks/useLastCheckText';
 import {joinParts} from 'utils/text';
@@ -15,7 +14,7 @@ export function AlertsUnavailableState({location, alerts}: LocationAlertsProps):
   const reason = isOffline ? 'You’re offline' : 'The National Weather Service can’t be reached';
   return (
     <EmptyState
-      illustration={<ConditionIcon condition="fog" size={ILLUSTRATION_SIZE} />}
+      illustration="fog"
       badge={isOffline ? 'cloud-offline' : 'alert-circle'}
       badgeColor="danger"
       title="Alerts unavailable"

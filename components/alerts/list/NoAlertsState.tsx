@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 
-import {ConditionIcon} from 'components/artwork/ConditionIcon';
 import {Button} from 'components/content/Button';
-import {EmptyState, ILLUSTRATION_SIZE} from 'components/content/EmptyState';
+import {EmptyState} from 'components/content/EmptyState';
 import type {LocationProps} from 'components/locations/locationProps';
 import {useMonitoring} from 'hooks/useMonitoring';
 
@@ -10,7 +9,7 @@ export function NoAlertsState({location}: LocationProps): ReactNode {
   const {isMonitored, setMonitored} = useMonitoring(location);
   return (
     <EmptyState
-      illustration={<ConditionIcon condition="skc" size={ILLUSTRATION_SIZE} />}
+      illustration="skc"
       badge="checkmark-circle"
       badgeColor="success"
       title="No active alerts for this location"
